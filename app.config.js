@@ -1,0 +1,21 @@
+const { version } = require("./package.json");
+const { COLORS } = require("./src/utils/tokens");
+
+module.exports = {
+  name: "Marea",
+  slug: "marea",
+  version,
+  platforms: ["android", "ios"],
+  icon: "./assets/icon.png",
+  userInterfaceStyle: "dark",
+  backgroundColor: COLORS.night,
+  android: {
+    package: "app.marea.diary",
+    adaptiveIcon: { foregroundImage: "./assets/logo.png", monochromeImage: "./assets/logo.png", backgroundColor: COLORS.banner },
+  },
+  ios: { bundleIdentifier: "app.marea.diary", supportsTablet: true },
+  plugins: [
+    ["expo-splash-screen", { image: "./assets/logo.png", imageWidth: 220, backgroundColor: COLORS.night }],
+    ["react-native-localize", { locales: ["en", "fr", "es"] }],
+  ],
+};
