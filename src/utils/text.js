@@ -1,0 +1,46 @@
+// Counts code points, so a surrogate pair is one character.
+export function countCharacters(text) {
+  return Array.from(text).length;
+}
+
+export function isWithinLength(text, maxLength) {
+  // A code point is one or two UTF-16 units, so only the lengths in between need counting.
+  if (text.length <= maxLength) return true;
+  return text.length <= maxLength * 2 && countCharacters(text) <= maxLength;
+}
+
+export function isBlank(text) {
+  return text.trim() === "";
+}
+
+export function normalizeLabel(label) {
+  return label.normalize("NFC").trim().replace(/\s+/g, " ");
+}
+
+// Phone keyboards type either apostrophe, so the comparison key has only one.
+function getLabelComparisonKey(label) {
+  return normalizeLabel(label).toLowerCase().replaceAll("’", "'");
+}
+
+export function isSameLabel(firstLabel, secondLabel) {
+  return getLabelComparisonKey(firstLabel) === getLabelComparisonKey(secondLabel);
+}
+
+export function capitalizeText(text) {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
+const EXCERPT_MAX_LENGTH = 90;
+
+// Collapses whitespace and truncates at a word boundary where there is one.
+export function createExcerpt(text) {
+  const characters = Array.from(text.trim().replace(/\s+/g, " "));
+  if (characters.length <= EXCERPT_MAX_LENGTH) return characters.join("");
+  const truncatedText = characters.slice(0, EXCERPT_MAX_LENGTH).join("");
+  return `${truncatedText.replace(/ \S*$/, "")}…`;
+}
+
+// Skips falsy details.
+export function joinDetails(details) {
+  return details.filter(Boolean).join(" · ");
+}
