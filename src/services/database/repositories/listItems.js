@@ -1,0 +1,42 @@
+import { listItemSchema } from "@/entities/ListItem";
+import { BOOLEAN, ENCRYPTED_TEXT, SCALAR } from "../fieldTypes";
+import { createRecordRepository } from "../recordRepository";
+
+const table = {
+  name: "listItems",
+  schema: listItemSchema,
+  fields: { kind: SCALAR, labelKey: SCALAR, builtIn: BOOLEAN, archived: BOOLEAN, sortOrder: SCALAR, label: ENCRYPTED_TEXT },
+};
+
+export function createListItemRepository(dependencies) {
+  const { database } = dependencies;
+  const repository = createRecordRepository(dependencies, table);
+
+  function listAllItems() {
+    return repository.selectRecords("ORDER BY sortOrder, sequence", []);
+  }
+
+  function appendItem({ id, kind, label }) {
+    return database.runTransaction(async (connection) => {
+      const [{ sortOrder }] = await connection.getAllAsync("SELECT COALESCE(MAX(sortOrder) + 1, 0) AS sortOrder FROM listItems WHERE kind = ?", [
+        kind,
+      ]);
+      await repository.upsertRecords(connection, [{ id, kind, label, labelKey: null, builtIn: false, archived: false, sortOrder }]);
+    });
+  }
+
+  function renameItem(item, label) {
+    return repository.saveRecord({ ...item, label, labelKey: null });
+  }
+
+  function setArchived(id, archived) {
+    return database.executeStatement("UPDATE listItems SET archived = ? WHERE id = ?", [BOOLEAN.encodeValue(archived), id]);
+  }
+
+  function reorderItems(orderedIds) {
+    const sql = "UPDATE listItems SET sortOrder = entry.key FROM json_each(?) AS entry WHERE listItems.id = entry.value";
+    return database.executeStatement(sql, [JSON.stringify(orderedIds)]);
+  }
+
+  return { ...repository, listAllItems, appendItem, renameItem, setArchived, reorderItems };
+}
