@@ -1,0 +1,35 @@
+import TriangleAlert from "lucide-react-native/icons/triangle-alert";
+import { useTranslation } from "react-i18next";
+import ActionButton from "./ActionButton";
+import ConfirmSheet from "./ConfirmSheet";
+import Notice from "./Notice";
+
+// The unreadable-entry notice and the confirmation sheets of an editor. editor is the result of useRecordEditor.
+export default function EditorStatus({ editor }) {
+  const { t } = useTranslation();
+  const { confirmation } = editor;
+  return (
+    <>
+      {editor.isUnreadable && (
+        <Notice icon={TriangleAlert} color="danger" title={t("editor.unreadable")} message={t("editor.unreadableRecord")}>
+          <ActionButton variant="dangerLink" label={t("common.delete")} onPress={editor.requestDelete} />
+        </Notice>
+      )}
+      {editor.isDraftUnreadable && (
+        <Notice icon={TriangleAlert} color="danger" title={t("editor.unreadable")} message={t("editor.unreadableDraft")}>
+          <ActionButton variant="dangerLink" label={t("editor.deleteDraft")} onPress={editor.requestDiscard} />
+        </Notice>
+      )}
+      {confirmation && (
+        <ConfirmSheet
+          title={t(`editor.${confirmation.type}.title`)}
+          message={t(`editor.${confirmation.type}.message`)}
+          confirmLabel={t(`common.${confirmation.type}`)}
+          cancelLabel={t(`editor.${confirmation.type}.cancel`)}
+          onConfirm={confirmation.onConfirm}
+          onCancel={confirmation.onCancel}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,33 @@
+import { useController } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { TEXT_MAX_LENGTH } from "@/entities/fields";
+import { countCharacters } from "@/utils/text";
+import AppText from "./AppText";
+import TextField from "./TextField";
+
+const COUNTER_THRESHOLD_FRACTION = 0.9;
+
+// A keystroke re-renders this field only. maxLength is never passed to the input, which would truncate a paste.
+export default function FormTextField({ control, name, maxLength = TEXT_MAX_LENGTH, ...fieldProps }) {
+  const { t } = useTranslation();
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ control, name });
+  const isCounterVisible = value.length >= maxLength * COUNTER_THRESHOLD_FRACTION;
+  const characterCount = isCounterVisible ? countCharacters(value) : 0;
+  const isTooLong = characterCount > maxLength;
+  const errorKey = isTooLong ? "validation.tooLong" : fieldState.error?.message;
+
+  return (
+    <View className="gap-1">
+      <TextField ref={ref} value={value} onChangeText={onChange} errorMessage={errorKey && t(errorKey)} {...fieldProps} />
+      {isCounterVisible && (
+        <AppText variant="caption" color={isTooLong ? "danger" : "muted"} className="text-right">
+          {t("common.characterCount", { characterCount, maxLength })}
+        </AppText>
+      )}
+    </View>
+  );
+}

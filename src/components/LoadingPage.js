@@ -1,0 +1,7 @@
+import PageFrame from "./PageFrame";
+import Spinner from "./Spinner";
+import TitleBanner from "./TitleBanner";
+
+export default function LoadingPage({ title }) {
+  return <PageFrame header={title && <TitleBanner title={title} />} renderScrollView={() => <Spinner />} />;
+}

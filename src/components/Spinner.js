@@ -1,0 +1,8 @@
+import { useTranslation } from "react-i18next";
+import { ActivityIndicator } from "react-native";
+import { COLORS } from "@/utils/tokens";
+
+export default function Spinner() {
+  const { t } = useTranslation();
+  return <ActivityIndicator aria-label={t("common.loading")} color={COLORS.tide} className="py-8" />;
+}
