@@ -1,0 +1,22 @@
+import { useNavigation } from "@react-navigation/native";
+import { useServices } from "@/context/ServicesContext";
+
+const EDITOR_ROUTE_NAMES = {
+  checkIns: "CheckInEditor",
+  journalEntries: "JournalEditor",
+  gratitudeEntries: "GratitudeEditor",
+  thoughtRecords: "ThoughtRecordEditor",
+  rescueSessions: "RescueSessionEditor",
+  safetyPlans: "SafetyPlanEditor",
+};
+
+// Without params.id the editor opens on a new record. The id is a route parameter, so a remounted editor finds its draft.
+export function useOpenEditor() {
+  const navigation = useNavigation();
+  const { createId } = useServices();
+
+  return function openEditor(repositoryName, params) {
+    // The second press of a double tap arrives after this screen has lost focus.
+    if (navigation.isFocused()) navigation.push(EDITOR_ROUTE_NAMES[repositoryName], { id: createId(), ...params });
+  };
+}
