@@ -1,0 +1,1 @@
+export const RESCUE_SCREENS = { failed: {}, locked: {}, unlocked: {} };

@@ -1,0 +1,31 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import AppText from "@/components/AppText";
+import DayButton from "@/components/DayButton";
+import MoodEmoji from "@/components/MoodEmoji";
+import SelectionRing from "@/components/SelectionRing";
+import { getMoodLevel } from "@/entities/MoodLevel";
+import { formatDate } from "@/utils/formats";
+
+// A future date stays selectable, because travel west can leave records on it.
+export default function DayCell({ date, mood, isFuture, isSelected, onSelect }) {
+  const { i18n } = useTranslation();
+  const emptyDayColor = isFuture ? "outline" : "ink";
+  return (
+    <DayButton
+      date={date}
+      mood={mood}
+      accessibilityState={{ selected: isSelected }}
+      onPress={() => onSelect(date)}
+      className="min-h-[50px] grow items-center justify-center rounded-cell"
+      style={mood && { backgroundColor: getMoodLevel(mood).color }}
+    >
+      {!mood && !isFuture && <View className="absolute h-full w-full rounded-cell border border-dashed border-outline" />}
+      <AppText variant={isFuture ? "body" : "bodyStrong"} color={mood ? "night" : emptyDayColor}>
+        {formatDate(date, "dayNumber", i18n.language)}
+      </AppText>
+      {Boolean(mood) && <MoodEmoji mood={mood} size="small" />}
+      {isSelected && <SelectionRing />}
+    </DayButton>
+  );
+}

@@ -1,0 +1,51 @@
+import { useNavigation } from "@react-navigation/native";
+import Brain from "lucide-react-native/icons/brain";
+import Calendar from "lucide-react-native/icons/calendar";
+import ChartLine from "lucide-react-native/icons/chart-line";
+import Heart from "lucide-react-native/icons/heart";
+import NotebookPen from "lucide-react-native/icons/notebook-pen";
+import Settings from "lucide-react-native/icons/settings";
+import Shield from "lucide-react-native/icons/shield";
+import Sprout from "lucide-react-native/icons/sprout";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import AppText from "@/components/AppText";
+import IconBadge from "@/components/IconBadge";
+import { PANEL_CLASSES } from "@/components/Panel";
+import Touchable from "@/components/Touchable";
+
+const TILES = [
+  { routeName: "Calendar", labelKey: "titles.calendar", icon: Calendar },
+  { routeName: "Stats", labelKey: "titles.stats", icon: ChartLine },
+  { routeName: "Journal", labelKey: "titles.journal", icon: NotebookPen },
+  { routeName: "Gratitude", labelKey: "titles.gratitude", icon: Heart },
+  { routeName: "Cbt", labelKey: "titles.cbt", icon: Brain },
+  { routeName: "Coping", labelKey: "titles.coping", icon: Sprout },
+  { routeName: "SafetyPlan", labelKey: "titles.safetyPlan", icon: Shield },
+  { routeName: "Settings", labelKey: "titles.settings", icon: Settings },
+];
+
+// Two tiles per row; a tile whose label does not fit takes a whole row.
+export default function FeatureTiles() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { routeNames } = navigation.getState();
+  return (
+    <View className="-m-1 flex-row flex-wrap">
+      {TILES.filter((tile) => routeNames.includes(tile.routeName)).map(({ routeName, labelKey, icon }) => (
+        <View key={routeName} className="min-w-[50%] max-w-full grow p-1">
+          <Touchable
+            label={t(labelKey)}
+            onPress={() => navigation.navigate(routeName)}
+            className={`${PANEL_CLASSES} flex-row items-center gap-2.5 py-3 pl-3 pr-1`}
+          >
+            <IconBadge icon={icon} />
+            <AppText variant="bodyStrong" className="shrink">
+              {t(labelKey)}
+            </AppText>
+          </Touchable>
+        </View>
+      ))}
+    </View>
+  );
+}
