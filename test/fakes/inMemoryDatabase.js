@@ -32,3 +32,20 @@ export async function createInMemoryDatabase(initialBytes) {
   };
   return database;
 }
+
+// The statement at failingIndex, counted from now, throws; all others succeed.
+export function failStatementAt(sqlite, failingIndex) {
+  let statementIndex = -1;
+  sqlite.beforeStatement = () => {
+    statementIndex += 1;
+    if (statementIndex === failingIndex) throw new Error("database or disk is full");
+  };
+}
+
+export async function listExecutedStatements(sqlite, runOperation) {
+  const statements = [];
+  sqlite.beforeStatement = (sql) => statements.push(sql);
+  await runOperation();
+  sqlite.beforeStatement = null;
+  return statements;
+}
