@@ -2,18 +2,29 @@ import { deleteDatabaseAsync, openDatabaseAsync } from "expo-sqlite";
 import { createServices } from "@/services/createServices";
 import { derivePbkdf2Key } from "@/services/vault/keyDerivation";
 
-// Tests define window.beforeSqlStatement(sql) to observe, delay or fail a statement.
-function interceptStatements(connection) {
-  function wrapMethod(methodName) {
-    return async (sql, ...parameters) => {
+function wrapConnection(connection) {
+  async function executeStatement(sql, parameters) {
+    const statement = await connection.prepareAsync(sql);
+    try {
+      return await (await statement.executeAsync(parameters)).getAllAsync();
+    } finally {
+      // In a browser, finalizing a failed statement throws a generic error. A phone reports SQLite's own message, which is kept here too.
+      await statement.finalizeAsync().catch(() => {});
+    }
+  }
+
+  // Tests define window.beforeSqlStatement(sql) to observe, delay or fail a statement.
+  function addStatementHook(executeSql) {
+    return async (sql, parameters) => {
       await window.beforeSqlStatement?.(sql);
-      return connection[methodName](sql, ...parameters);
+      return executeSql(sql, parameters);
     };
   }
+
   return {
-    execAsync: wrapMethod("execAsync"),
-    runAsync: wrapMethod("runAsync"),
-    getAllAsync: wrapMethod("getAllAsync"),
+    execAsync: addStatementHook((sql) => connection.execAsync(sql)),
+    runAsync: addStatementHook(executeStatement),
+    getAllAsync: addStatementHook(executeStatement),
     closeAsync: () => connection.closeAsync(),
   };
 }
@@ -25,7 +36,7 @@ export function createBrowserServices(databaseName) {
   async function openConnection() {
     if (hasOpenFailed) window.location.reload();
     try {
-      return interceptStatements(await openDatabaseAsync(databaseName));
+      return wrapConnection(await openDatabaseAsync(databaseName));
     } catch (error) {
       hasOpenFailed = true;
       throw error;

@@ -42,4 +42,24 @@ export class DatabaseDriver {
       };
     }, sqlFragment);
   }
+
+  // The next statement that contains sqlFragment waits for releaseBlockedStatement.
+  async blockNextStatement(sqlFragment) {
+    await this.page.evaluate((fragment) => {
+      window.beforeSqlStatement = async (sql) => {
+        if (!sql.includes(fragment)) return;
+        window.beforeSqlStatement = null;
+        window.blockedStatement = Promise.withResolvers();
+        await window.blockedStatement.promise;
+      };
+    }, sqlFragment);
+  }
+
+  async waitForBlockedStatement() {
+    await this.page.waitForFunction(() => Boolean(window.blockedStatement));
+  }
+
+  async releaseBlockedStatement() {
+    await this.page.evaluate(() => window.blockedStatement.resolve());
+  }
 }
