@@ -1,7 +1,10 @@
 import * as z from "zod/mini";
+import { getLocalDate } from "@/utils/dates";
 import { anxietySchema, createIntegerSchema, dateSchema, moodSchema } from "./fields";
 
 export const RESCUE_KINDS = ["breathing", "grounding"];
+export const MIN_CYCLE_COUNT = 1;
+export const DEFAULT_CYCLE_COUNT = 4;
 export const MAX_CYCLE_COUNT = 8;
 
 export const rescueSessionSchema = z.object({
@@ -15,6 +18,22 @@ export const rescueSessionSchema = z.object({
   anxietyAfter: anxietySchema,
   moodAfter: z.nullable(moodSchema),
 });
+
+// Returns an incomplete session that starts now.
+export function createRescueSession({ id, kind, anxietyBefore = null }) {
+  const startTime = new Date();
+  return {
+    id,
+    date: getLocalDate(startTime),
+    startedAt: startTime.toISOString(),
+    kind,
+    cycles: 0,
+    completed: false,
+    anxietyBefore,
+    anxietyAfter: null,
+    moodAfter: null,
+  };
+}
 
 export function getAnxietyChange({ anxietyBefore, anxietyAfter }) {
   return anxietyBefore === null || anxietyAfter === null ? null : anxietyAfter - anxietyBefore;
