@@ -1,0 +1,86 @@
+import { act, screen } from "@testing-library/react-native";
+import { AndroidHaptics, performAndroidHapticsAsync } from "expo-haptics";
+import { AccessibilityInfo, DeviceEventEmitter } from "react-native";
+import { isScreenKeptAwake } from "../fakes/keepAwake";
+import { pressButton, renderUnlockedApp } from "./renderApp";
+
+jest.mock("expo-haptics", () => ({ ...jest.requireActual("expo-haptics"), performAndroidHapticsAsync: jest.fn(async () => {}) }));
+jest.mock("expo-keep-awake", () => require("../fakes/keepAwake"));
+jest.useFakeTimers();
+
+async function startExercise(buttonName) {
+  await renderUnlockedApp();
+  await pressButton("Rescue");
+  jest.clearAllMocks();
+  await pressButtonAndFlush(buttonName);
+}
+
+async function advanceTime(...durationsMs) {
+  for (const durationMs of durationsMs) await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+// Lets the write that the press starts settle inside act.
+async function pressButtonAndFlush(name) {
+  await pressButton(name);
+  await advanceTime(0);
+}
+
+async function pressHardwareBack() {
+  act(() => DeviceEventEmitter.emit("hardwareBackPress"));
+  await advanceTime(0);
+}
+
+test("each phase plays the haptic that needs no permission", async () => {
+  await startExercise(/^Start breathing/);
+  await advanceTime(4_000, 7_000);
+  expect(performAndroidHapticsAsync.mock.calls.flat()).toEqual(Array(3).fill(AndroidHaptics.Virtual_Key));
+});
+
+test("each phase is announced to the screen reader", async () => {
+  await startExercise(/^Start breathing/);
+  await advanceTime(4_000, 7_000, 8_000);
+  expect(AccessibilityInfo.announceForAccessibility.mock.calls.flat()).toEqual(["Breathe in", "Hold", "Breathe out", "Breathe in"]);
+});
+
+test.each(["Pause", "Stop"])("the screen is kept awake until %s", async (buttonName) => {
+  await startExercise(/^Start breathing/);
+  expect(isScreenKeptAwake()).toBe(true);
+  await pressButtonAndFlush(buttonName);
+  expect(isScreenKeptAwake()).toBe(false);
+});
+
+test.each([/^Start breathing/, /^Start grounding/])("Android's Back opens the recheck after %s", async (buttonName) => {
+  await startExercise(buttonName);
+  await pressHardwareBack();
+  expect(await screen.findByRole("heading", { name: "Recheck" })).toBeOnTheScreen();
+});
+
+test("Android's Back on the recheck returns to Home", async () => {
+  await startExercise(/^Start breathing/);
+  await pressButtonAndFlush("Stop");
+  await pressHardwareBack();
+  expect(await screen.findByRole("button", { name: "Lock now" })).toBeOnTheScreen();
+});
+
+test("a write that never settles does not delay the exercise", async () => {
+  const { sqlite } = await renderUnlockedApp();
+  await pressButtonAndFlush("Rescue");
+  sqlite.beforeStatement = () => new Promise(() => {});
+  await pressButton(/^Start breathing/);
+  await advanceTime(76_000);
+  expect(screen.getByRole("heading", { name: "Recheck" })).toBeOnTheScreen();
+});
+
+test("Done is disabled for the second press of a double tap on Stop", async () => {
+  await startExercise(/^Start breathing/);
+  await pressButtonAndFlush("Stop");
+  expect(screen.getByRole("button", { name: "Done" })).toBeDisabled();
+});
+
+test("the exercise uses the selected cycle count", async () => {
+  await renderUnlockedApp();
+  await pressButton("Rescue");
+  await pressButton("More cycles");
+  await pressButtonAndFlush(/^Start breathing/);
+  expect(await screen.findByText("Cycle 1 of 5")).toBeOnTheScreen();
+});
