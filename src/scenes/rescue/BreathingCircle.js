@@ -18,7 +18,8 @@ export default function BreathingCircle({ targetExpansion, remainingMs, isRunnin
   // The timing is linear, so the animation can restart at any point of a phase without a change of speed.
   useEffect(() => {
     if (isRunning) expansion.set(withTiming(targetExpansion, { duration: remainingMs, easing: Easing.linear }));
-    else cancelAnimation(expansion);
+    // withTiming reuses the start time of a running animation that has the same target, and would then finish early.
+    return () => cancelAnimation(expansion);
   }, [expansion, targetExpansion, remainingMs, isRunning]);
 
   const animatedStyle = useAnimatedStyle(() => {
