@@ -5,14 +5,16 @@ import ConfirmSheet from "./ConfirmSheet";
 import Notice from "./Notice";
 
 // The unreadable-entry notice and the confirmation sheets of an editor. editor is the result of useRecordEditor.
-export default function EditorStatus({ editor }) {
+// deleteLabel replaces "Delete" in an editor that shows only part of its record.
+export default function EditorStatus({ editor, deleteLabel }) {
   const { t } = useTranslation();
   const { confirmation } = editor;
+  const actionLabels = { delete: deleteLabel ?? t("common.delete"), discard: t("common.discard") };
   return (
     <>
       {editor.isUnreadable && (
         <Notice icon={TriangleAlert} color="danger" title={t("editor.unreadable")} message={t("editor.unreadableRecord")}>
-          <ActionButton variant="dangerLink" label={t("common.delete")} onPress={editor.requestDelete} />
+          <ActionButton variant="dangerLink" label={actionLabels.delete} onPress={editor.requestDelete} />
         </Notice>
       )}
       {editor.isDraftUnreadable && (
@@ -24,7 +26,7 @@ export default function EditorStatus({ editor }) {
         <ConfirmSheet
           title={t(`editor.${confirmation.type}.title`)}
           message={t(`editor.${confirmation.type}.message`)}
-          confirmLabel={t(`common.${confirmation.type}`)}
+          confirmLabel={actionLabels[confirmation.type]}
           cancelLabel={t(`editor.${confirmation.type}.cancel`)}
           onConfirm={confirmation.onConfirm}
           onCancel={confirmation.onCancel}

@@ -1,21 +1,24 @@
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { listIntegers } from "@/utils/numbers";
 import AppText from "./AppText";
 import Touchable from "./Touchable";
 
 const CHECKED_CLASSES = { tide: "bg-tide", anxiety: "bg-anxiety" };
 const MAX_COLUMN_COUNT = 6;
+// Below this width, six 44-point targets fit only with narrower gaps.
+const COMPACT_WINDOW_WIDTH = 340;
 
 // One radio button per integer from min to max. getOptionLabel returns the accessible name of an integer.
 export default function NumberPicker({ label, min, max, value, onChange, color = "tide", getOptionLabel = String }) {
+  const isCompact = useWindowDimensions().width < COMPACT_WINDOW_WIDTH;
   const options = listIntegers(min, max);
   const columnWidth = `${Math.floor(10_000 / Math.min(options.length, MAX_COLUMN_COUNT)) / 100}%`;
   return (
-    <View role="radiogroup" aria-label={label} className="-m-1 flex-row flex-wrap">
+    <View role="radiogroup" aria-label={label} className={`flex-row flex-wrap ${isCompact ? "-m-0.5" : "-m-1"}`}>
       {options.map((option) => {
         const isChecked = option === value;
         return (
-          <View key={option} className="p-1" style={{ width: columnWidth }}>
+          <View key={option} className={isCompact ? "p-0.5" : "p-1"} style={{ width: columnWidth }}>
             <Touchable
               role="radio"
               label={getOptionLabel(option)}

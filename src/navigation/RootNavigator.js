@@ -28,7 +28,8 @@ export default function RootNavigator() {
       theme={THEME}
       documentTitle={{ enabled: false }}
       initialState={opensPendingRoute ? { routes: [{ name: "Home" }, pendingRoute] } : undefined}
-      onReady={() => opensPendingRoute && setPendingRoute(null)}
+      // Only Lock keeps a pending route, so one set before an erase cannot open in the new diary.
+      onReady={() => status !== "locked" && setPendingRoute(null)}
     >
       <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenLayout={renderScreenLayout}>
         {Object.entries(SCREENS_BY_STATUS[status]).map(([name, component]) => (
