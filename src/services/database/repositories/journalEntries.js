@@ -10,5 +10,10 @@ const table = {
 };
 
 export function createJournalEntryRepository(dependencies) {
-  return createDatedRepository(dependencies, table);
+  async function countEntries() {
+    const [{ entryCount }] = await dependencies.database.selectRows("SELECT COUNT(*) AS entryCount FROM journalEntries");
+    return entryCount;
+  }
+
+  return { ...createDatedRepository(dependencies, table), countEntries };
 }
