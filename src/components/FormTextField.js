@@ -9,12 +9,12 @@ import TextField from "./TextField";
 const COUNTER_THRESHOLD_FRACTION = 0.9;
 
 // A keystroke re-renders this field only. maxLength is never passed to the input, which would truncate a paste.
-export default function FormTextField({ control, name, maxLength = TEXT_MAX_LENGTH, ...fieldProps }) {
+export default function FormTextField({ control, name, rules, maxLength = TEXT_MAX_LENGTH, ...fieldProps }) {
   const { t } = useTranslation();
   const {
     field: { ref, value, onChange },
     fieldState,
-  } = useController({ control, name });
+  } = useController({ control, name, rules });
   const isCounterVisible = value.length >= maxLength * COUNTER_THRESHOLD_FRACTION;
   const characterCount = isCounterVisible ? countCharacters(value) : 0;
   const isTooLong = characterCount > maxLength;

@@ -6,8 +6,8 @@ import IconBadge from "./IconBadge";
 import { PANEL_CLASSES } from "./Panel";
 import Touchable from "./Touchable";
 
-// badge replaces the icon with any element.
-export default function ListRow({ icon, badge = <IconBadge icon={icon} />, title, subtitle, excerpt, onPress }) {
+// badge replaces the icon with any element. styledExcerpt is excerpt as nested text elements.
+export default function ListRow({ icon, badge = <IconBadge icon={icon} />, title, subtitle, excerpt, styledExcerpt = excerpt, onPress }) {
   const label = [title, subtitle, excerpt].filter(Boolean).join(", ");
   return (
     <Touchable label={label} onPress={onPress} className={`${PANEL_CLASSES} min-h-16 flex-row items-center gap-2.5 px-3.5 py-2.5`}>
@@ -19,7 +19,7 @@ export default function ListRow({ icon, badge = <IconBadge icon={icon} />, title
             {subtitle}
           </AppText>
         )}
-        {Boolean(excerpt) && <AppText variant="caption">{excerpt}</AppText>}
+        {Boolean(excerpt) && <AppText variant="caption">{styledExcerpt}</AppText>}
       </View>
       <ChevronRight size={20} color={COLORS.muted} />
     </Touchable>

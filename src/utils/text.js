@@ -1,6 +1,8 @@
-// Counts code points, so a surrogate pair is one character.
+const SURROGATE_PAIR_PATTERN = /[\uD800-\uDBFF][\uDC00-\uDFFF]/g;
+
+// Counts code points, so a surrogate pair is one character. It runs at each keystroke near a limit, so it does not split text.
 export function countCharacters(text) {
-  return Array.from(text).length;
+  return text.length - (text.match(SURROGATE_PAIR_PATTERN)?.length ?? 0);
 }
 
 export function isWithinLength(text, maxLength) {
