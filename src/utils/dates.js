@@ -39,9 +39,13 @@ export function getWeekStart(date, weekStartsOn) {
 }
 
 // Includes both startDate and endDate.
+export function countDates(startDate, endDate) {
+  return dayjs.utc(endDate).diff(dayjs.utc(startDate), "day") + 1;
+}
+
+// Includes both startDate and endDate.
 export function listDates(startDate, endDate) {
-  const dayCount = dayjs.utc(endDate).diff(dayjs.utc(startDate), "day") + 1;
-  return Array.from({ length: dayCount }, (_, index) => addDays(startDate, index));
+  return Array.from({ length: countDates(startDate, endDate) }, (_, index) => addDays(startDate, index));
 }
 
 // Returns rows of 7 cells. A cell outside the month is null.
