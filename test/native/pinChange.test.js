@@ -1,0 +1,39 @@
+import { act, screen } from "@testing-library/react-native";
+import { DeviceEventEmitter } from "react-native";
+import { TEST_PIN } from "../fakes/testServices";
+import { pressButton, renderUnlockedApp } from "./renderApp";
+
+jest.useFakeTimers();
+
+async function enterPin(title, pin) {
+  await screen.findByText(title);
+  for (const name of [...pin, "Confirm"]) await pressButton(name);
+}
+
+async function openPinChange() {
+  const services = await renderUnlockedApp();
+  await pressButton("Settings");
+  await pressButton("Change PIN");
+  return services;
+}
+
+async function pressHardwareBack() {
+  await act(async () => DeviceEventEmitter.emit("hardwareBackPress"));
+}
+
+test("Android's Back leaves a PIN change that has not started", async () => {
+  await openPinChange();
+  await pressHardwareBack();
+  expect(screen.getByRole("heading", { name: "Settings" })).toBeOnTheScreen();
+});
+
+test("Android's Back does not leave a running PIN change", async () => {
+  const { sqlite } = await openPinChange();
+  sqlite.beforeStatement = (sql) => (sql === "COMMIT" ? new Promise(() => {}) : undefined);
+  await enterPin("Enter your current PIN", TEST_PIN);
+  await enterPin("Choose a new PIN", "1357");
+  await enterPin("Enter it once more", "1357");
+  await screen.findByRole("progressbar", { name: "Changing your PIN" });
+  await pressHardwareBack();
+  expect(screen.getByRole("progressbar", { name: "Changing your PIN" })).toBeOnTheScreen();
+});
