@@ -12,10 +12,22 @@ module.exports = {
   android: {
     package: "app.marea.diary",
     adaptiveIcon: { foregroundImage: "./assets/logo.png", monochromeImage: "./assets/logo.png", backgroundColor: COLORS.banner },
+    allowBackup: false,
+    blockedPermissions: [
+      "android.permission.READ_EXTERNAL_STORAGE",
+      "android.permission.SYSTEM_ALERT_WINDOW",
+      "android.permission.VIBRATE",
+      "android.permission.WRITE_EXTERNAL_STORAGE",
+    ],
   },
   ios: { bundleIdentifier: "app.marea.diary", supportsTablet: true },
   plugins: [
     ["expo-splash-screen", { image: "./assets/logo.png", imageWidth: 220, backgroundColor: COLORS.night }],
     ["react-native-localize", { locales: ["en", "fr", "es"] }],
+    "react-native-quick-crypto",
+    "./plugins/withAndroidOfflineRelease",
+    "./plugins/withAndroidBackupExclusion",
+    "./plugins/withAndroidHiddenRecents",
+    "./plugins/withIosBackupExclusion",
   ],
 };

@@ -1,0 +1,16 @@
+const { withDangerousMod } = require("expo/config-plugins");
+const { mkdir, writeFile } = require("node:fs/promises");
+const path = require("node:path");
+
+// relativePath is relative to android/app/src.
+module.exports = function withAndroidSourceFile(config, { relativePath, contents }) {
+  return withDangerousMod(config, [
+    "android",
+    async (modConfig) => {
+      const filePath = path.join(modConfig.modRequest.platformProjectRoot, "app/src", relativePath);
+      await mkdir(path.dirname(filePath), { recursive: true });
+      await writeFile(filePath, contents);
+      return modConfig;
+    },
+  ]);
+};
