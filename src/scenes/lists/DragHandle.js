@@ -7,7 +7,12 @@ import { COLORS } from "@/utils/tokens";
 export default function DragHandle() {
   const startDrag = useReorderableDrag();
   return (
-    <View aria-hidden onStartShouldSetResponder={() => true} onResponderGrant={startDrag} className="w-11 select-none items-center justify-center">
+    <View
+      aria-hidden
+      onStartShouldSetResponder={() => true}
+      onResponderGrant={startDrag}
+      className="w-11 touch-none select-none items-center justify-center"
+    >
       <GripVertical size={20} color={COLORS.muted} />
     </View>
   );
