@@ -14,6 +14,7 @@ function readExportedJson(relativePath) {
 for (const platform of ["android", "ios"]) {
   const bundlePath = readExportedJson("metadata.json").fileMetadata[platform].bundle;
 
+  // Source maps omit JSON modules. The import/no-restricted-paths lint rule covers those.
   test(`the ${platform} bundle has no module from dev/ or test/`, () => {
     const { sources: modulePaths } = readExportedJson(`${bundlePath}.map`);
     assert.ok(modulePaths.includes("/App.js"), "modulePaths lacks /App.js: the source map's paths must start at the project root");
