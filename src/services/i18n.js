@@ -4,7 +4,9 @@ import { createInstance } from "i18next";
 import { initReactI18next } from "react-i18next";
 import { findBestLanguageTag } from "react-native-localize";
 import { LANGUAGES } from "@/entities/Settings";
-import { en, es, fr } from "@/locales";
+import en from "@/locales/en.json";
+import es from "@/locales/es.json";
+import fr from "@/locales/fr.json";
 
 const DEFAULT_LOCALE = "en";
 

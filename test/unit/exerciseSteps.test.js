@@ -1,5 +1,5 @@
 import { createThoughtRecord, createThoughtRecordFormSchema, DISTORTION_KEYS, THOUGHT_RECORD_KINDS } from "@/entities/ThoughtRecord";
-import { en } from "@/locales";
+import en from "@/locales/en.json";
 import { STEPS_BY_KIND } from "@/scenes/cbt/exerciseSteps";
 
 const RECORD_WITHOUT_THOUGHT = createThoughtRecord({ date: "2027-03-18", kind: "evidence", intensityBefore: 0 });

@@ -1,5 +1,5 @@
 import { gratitudeEntrySchema, PROMPT_KEYS } from "@/entities/GratitudeEntry";
-import { en } from "@/locales";
+import en from "@/locales/en.json";
 import { getDailyPromptKey, selectOtherPromptKey } from "@/scenes/gratitude/prompts";
 import { addDays } from "@/utils/dates";
 

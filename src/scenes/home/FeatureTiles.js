@@ -29,10 +29,9 @@ const TILES = [
 export default function FeatureTiles() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { routeNames } = navigation.getState();
   return (
     <View className="-m-1 flex-row flex-wrap">
-      {TILES.filter((tile) => routeNames.includes(tile.routeName)).map(({ routeName, labelKey, icon }) => (
+      {TILES.map(({ routeName, labelKey, icon }) => (
         <View key={routeName} className="min-w-[50%] max-w-full grow p-1">
           <Touchable
             label={t(labelKey)}
