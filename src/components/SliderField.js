@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import ActionButton from "./ActionButton";
 import AppText from "./AppText";
+import ClearButton from "./ClearButton";
 import Panel from "./Panel";
 import SectionHeading from "./SectionHeading";
 import ValueSlider from "./ValueSlider";
@@ -15,14 +15,7 @@ export default function SliderField({ label, value, onChange, max, step = 1, col
       <View className="-mt-2">
         <SectionHeading title={label}>
           <View className="min-h-11 max-w-full flex-row flex-wrap items-center gap-x-1.5">
-            {value !== null && (
-              <ActionButton
-                variant="mutedLink"
-                label={t("common.clear")}
-                accessibleLabel={t("common.clearField", { label })}
-                onPress={() => onChange(null)}
-              />
-            )}
+            {value !== null && <ClearButton fieldLabel={label} onPress={() => onChange(null)} />}
             <View className="min-h-11 max-w-full justify-center">
               <AppText variant={value === null ? "caption" : "title"} color={value === null ? "muted" : color}>
                 {valueText}

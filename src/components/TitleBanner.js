@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { closeScreen } from "@/utils/closeScreen";
 import AppText from "./AppText";
 import IconButton from "./IconButton";
 import WaveBanner from "./WaveBanner";
@@ -12,7 +13,9 @@ export default function TitleBanner({ title, subtitle, hasBackButton = true, bac
   return (
     <WaveBanner>
       <View className="min-h-11 flex-row items-center">
-        {hasBackButton && <IconButton icon={ChevronLeft} label={backLabel ?? t("common.back")} onPress={navigation.goBack} className="-ml-1" />}
+        {hasBackButton && (
+          <IconButton icon={ChevronLeft} label={backLabel ?? t("common.back")} onPress={() => closeScreen(navigation)} className="-ml-1" />
+        )}
         <View className="flex-1">
           <AppText variant="title" role="heading" aria-level={1}>
             {title}

@@ -47,6 +47,18 @@ export const INITIAL_LIST_ITEMS = Object.entries(INITIAL_ITEM_NAMES).flatMap(([k
   })),
 );
 
+// Returns an unnamed item that sorts after items.
+export function createListItem(kind, items) {
+  const sortOrder = Math.max(-1, ...items.map((item) => item.sortOrder)) + 1;
+  return { kind, labelKey: null, builtIn: false, archived: false, sortOrder };
+}
+
+// Validates a form with a label, and returns item with that label.
+export function createLabelFormSchema(item) {
+  const applyLabel = z.transform(({ label }) => ({ ...item, label, labelKey: null }));
+  return z.pipe(z.object({ label: labelSchema }), applyLabel);
+}
+
 // items have display labels. Returns { label } with the normalised input, or the message { errorKey, errorValues } and any duplicateItem.
 export function validateItemLabel(input, items) {
   const { data: label, error } = labelSchema.safeParse(input);

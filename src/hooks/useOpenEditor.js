@@ -7,6 +7,7 @@ const EDITOR_ROUTE_NAMES = {
   gratitudeEntries: "GratitudeEditor",
   thoughtRecords: "ThoughtRecordEditor",
   rescueSessions: "RescueSessionEditor",
+  listItems: "ListItemEditor",
   safetyPlans: "SafetyPlanEditor",
 };
 

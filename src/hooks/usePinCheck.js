@@ -3,8 +3,7 @@ import { useTranslation } from "react-i18next";
 import { AccessibilityInfo } from "react-native";
 import { useServices } from "@/context/ServicesContext";
 import { PinRejectedError } from "@/services/access/errors";
-
-const MS_PER_SECOND = 1_000;
+import { MS_PER_SECOND } from "@/utils/timers";
 
 // checkPin(pin) rejects with PinRejectedError for a wrong PIN. Returns the PinPad props that show failed attempts and the lockout.
 export function usePinCheck(checkPin) {

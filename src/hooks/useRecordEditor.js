@@ -13,7 +13,7 @@ import { useDraftWriter } from "./useDraftWriter";
 // - schema: validates the form values and returns the record's fields;
 // - newValues: the fields of a record that is not stored yet;
 // - toFormValues (optional): maps a record to form values of another shape;
-// - onClose (optional): replaces navigation.goBack, and receives "save", "delete" or "discard".
+// - onClose (optional): replaces navigation.goBack, and receives "save", "delete", "discard" or "cancel" (a discard without confirmation).
 export function useRecordEditor(source, { schema, newValues, toFormValues = (values) => values, onClose }) {
   const { repositoryName, id, record, draft } = source;
   const { t } = useTranslation();
@@ -31,7 +31,7 @@ export function useRecordEditor(source, { schema, newValues, toFormValues = (val
     try {
       if (action === "save") await repositories[repositoryName].saveRecord({ ...values, id, unreadableFields });
       if (action === "delete") await repositories[repositoryName].deleteRecord(id);
-      if (action === "discard") await repositories.drafts.deleteRecord(id);
+      if (action === "discard" || action === "cancel") await repositories.drafts.deleteRecord(id);
     } catch (error) {
       draftWriter.resumeWrites();
       throw error;
@@ -65,6 +65,7 @@ export function useRecordEditor(source, { schema, newValues, toFormValues = (val
     confirmation: confirmationType && { type: confirmationType, onConfirm: confirmAction, onCancel: () => setConfirmationType(null) },
     requestDelete: () => requestConfirmation("delete"),
     requestDiscard: () => requestConfirmation("discard"),
+    cancelEditing: () => mutation.mutate({ action: "cancel" }),
     saveRecord: form.handleSubmit(
       (values) => mutation.mutate({ action: "save", values }),
       (errors) => showErrorMessage(t(findFirstErrorKey(errors))),

@@ -9,8 +9,8 @@ import GratitudeScreen from "@/scenes/gratitude/GratitudeScreen";
 import HomeScreen from "@/scenes/home/HomeScreen";
 import JournalEditorScreen from "@/scenes/journal/JournalEditorScreen";
 import JournalScreen from "@/scenes/journal/JournalScreen";
-import CopingScreen from "@/scenes/lists/CopingScreen";
 import ItemListScreen from "@/scenes/lists/ItemListScreen";
+import ListItemEditorScreen from "@/scenes/lists/ListItemEditorScreen";
 import LockScreen from "@/scenes/lock/LockScreen";
 import MissedDaysScreen from "@/scenes/missed-days/MissedDaysScreen";
 import OnboardingScreen from "@/scenes/onboarding/OnboardingScreen";
@@ -52,8 +52,8 @@ export const SCREENS_BY_STATUS = {
     RescueSessionEditor: RescueSessionEditorScreen,
     SafetyPlan: SafetyPlanScreen,
     SafetyPlanEditor: SafetyPlanEditorScreen,
-    Coping: CopingScreen,
     ItemList: ItemListScreen,
+    ListItemEditor: ListItemEditorScreen,
     Settings: SettingsScreen,
     CheckInSections: CheckInSectionsScreen,
     ChangePin: ChangePinScreen,

@@ -1,8 +1,6 @@
-import Brain from "lucide-react-native/icons/brain";
-import Hand from "lucide-react-native/icons/hand";
 import Heart from "lucide-react-native/icons/heart";
 import NotebookPen from "lucide-react-native/icons/notebook-pen";
-import Wind from "lucide-react-native/icons/wind";
+import { EXERCISE_ICONS } from "@/components/exerciseIcons";
 import MoodBadge from "@/components/MoodBadge";
 import { getMoodLevel } from "@/entities/MoodLevel";
 import { getAnxietyChange } from "@/entities/RescueSession";
@@ -31,13 +29,13 @@ function formatGratitudeRow(entry, t) {
 }
 
 function formatThoughtRecordRow(record, t) {
-  return { icon: Brain, title: record.thought, subtitle: t(`exercises.${record.kind}`) };
+  return { icon: EXERCISE_ICONS[record.kind], title: record.thought, subtitle: t(`exercises.${record.kind}`) };
 }
 
 function formatRescueSessionRow(session, t, language) {
   const anxietyChange = getAnxietyChange(session);
   return {
-    icon: session.kind === "breathing" ? Wind : Hand,
+    icon: EXERCISE_ICONS[session.kind],
     title: joinDetails([
       t(`exercises.${session.kind}`),
       anxietyChange !== null && t("calendar.anxiety", { value: formatSignedInteger(anxietyChange) }),

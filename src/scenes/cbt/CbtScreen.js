@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import AppText from "@/components/AppText";
+import { EXERCISE_ICONS } from "@/components/exerciseIcons";
 import ListPage from "@/components/ListPage";
 import ListRow from "@/components/ListRow";
 import Section from "@/components/Section";
@@ -10,7 +11,6 @@ import TitleBanner from "@/components/TitleBanner";
 import { THOUGHT_RECORD_KINDS } from "@/entities/ThoughtRecord";
 import { useOpenEditor } from "@/hooks/useOpenEditor";
 import { usePagedRecords } from "@/hooks/usePagedRecords";
-import { ICONS_BY_KIND } from "./exerciseIcons";
 import ThoughtRecordRow from "./ThoughtRecordRow";
 
 export default function CbtScreen() {
@@ -29,7 +29,7 @@ export default function CbtScreen() {
         {THOUGHT_RECORD_KINDS.map((kind) => (
           <ListRow
             key={kind}
-            icon={ICONS_BY_KIND[kind]}
+            icon={EXERCISE_ICONS[kind]}
             title={t(`exercises.${kind}`)}
             subtitle={t(`cbt.descriptions.${kind}`)}
             onPress={() => openEditor("thoughtRecords", { kind })}

@@ -1,11 +1,11 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import AppText from "@/components/AppText";
+import EditButton from "@/components/EditButton";
 import MetricRow from "@/components/MetricRow";
 import Panel from "@/components/Panel";
 import { INTENSITY_MAX } from "@/entities/ThoughtRecord";
 import { formatSignedInteger } from "@/utils/formats";
-import EditStepButton from "./EditStepButton";
 
 const BAR_COLORS = { intensityBefore: "anxiety", intensityAfter: "tide" };
 
@@ -32,18 +32,19 @@ export default function IntensitySummary({ record, steps, onEditStep }) {
       {record.intensityAfter !== null && <IntensityChange change={record.intensityAfter - record.intensityBefore} />}
       {steps.map((step) => {
         const intensity = record[step.name];
+        const label = t(`cbt.labels.${step.name}`);
         return (
           <View key={step.name} className="flex-row items-center gap-3">
             <View className="flex-1">
               <MetricRow
-                label={t(`cbt.labels.${step.name}`)}
+                label={label}
                 detail={intensity === null && t("common.notSet")}
                 value={intensity?.toString()}
                 fraction={(intensity ?? 0) / INTENSITY_MAX}
                 color={BAR_COLORS[step.name]}
               />
             </View>
-            <EditStepButton step={step} onEditStep={onEditStep} />
+            <EditButton fieldLabel={label} onPress={() => onEditStep(step)} />
           </View>
         );
       })}

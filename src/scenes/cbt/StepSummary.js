@@ -1,10 +1,10 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import AppText from "@/components/AppText";
+import EditButton from "@/components/EditButton";
 import Panel from "@/components/Panel";
 import { joinDetails } from "@/utils/text";
 import CaptionedText from "./CaptionedText";
-import EditStepButton from "./EditStepButton";
 
 function StepAnswers({ record, step }) {
   const { t } = useTranslation();
@@ -25,7 +25,7 @@ export default function StepSummary({ record, step, onEditStep }) {
         <AppText variant="heading" role="heading" aria-level={2} className="flex-1">
           {label}
         </AppText>
-        <EditStepButton step={step} onEditStep={onEditStep} />
+        <EditButton fieldLabel={label} onPress={() => onEditStep(step)} />
       </View>
       <StepAnswers record={record} step={step} />
     </Panel>

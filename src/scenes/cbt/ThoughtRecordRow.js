@@ -1,9 +1,9 @@
 import { useTranslation } from "react-i18next";
+import { EXERCISE_ICONS } from "@/components/exerciseIcons";
 import RecordRow from "@/components/RecordRow";
 import { useFormatRecordDate } from "@/hooks/useFormatRecordDate";
 import { useOpenEditor } from "@/hooks/useOpenEditor";
 import { joinDetails } from "@/utils/text";
-import { ICONS_BY_KIND } from "./exerciseIcons";
 
 export default function ThoughtRecordRow({ record }) {
   const { id, date, kind, thought, intensityBefore, intensityAfter } = record;
@@ -13,7 +13,7 @@ export default function ThoughtRecordRow({ record }) {
   return (
     <RecordRow
       record={record}
-      icon={ICONS_BY_KIND[kind]}
+      icon={EXERCISE_ICONS[kind]}
       title={thought}
       subtitle={joinDetails([formatRecordDate(date), t(`exercises.${kind}`)])}
       excerpt={t(intensityAfter === null ? "cbt.intensityValue" : "cbt.intensityChange", { intensityBefore, intensityAfter })}

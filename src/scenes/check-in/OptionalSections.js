@@ -1,13 +1,12 @@
 import { Fragment, useState } from "react";
-import { Controller } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import AnxietyField from "@/components/AnxietyField";
 import FormTextField from "@/components/FormTextField";
 import Section from "@/components/Section";
 import SectionHeading from "@/components/SectionHeading";
 import { useSession } from "@/context/SessionContext";
 import { ENERGY_LEVELS, MEDICATION_ANSWERS } from "@/entities/CheckIn";
+import AnxietyField from "./AnxietyField";
 import CopingRatings from "./CopingRatings";
 import EmotionSection from "./EmotionSection";
 import ListItemPicker from "./ListItemPicker";
@@ -29,13 +28,7 @@ export default function OptionalSections({ form, listItems, labelEntry }) {
 
   const sections = {
     emotions: <EmotionSection control={control} labelEntry={labelEntry} />,
-    anxiety: (
-      <Controller
-        control={control}
-        name="anxiety"
-        render={({ field }) => <AnxietyField label={t("sections.anxiety")} value={field.value} onChange={field.onChange} />}
-      />
-    ),
+    anxiety: <AnxietyField control={control} />,
     symptoms: <Section title={t("sections.symptoms")}>{renderPicker("symptom")}</Section>,
     triggers: <Section title={t("sections.triggers")}>{renderPicker("trigger")}</Section>,
     coping: (

@@ -2,7 +2,7 @@ import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { useServices } from "@/context/ServicesContext";
 import { countEmotions, MAX_EMOTION_COUNT } from "@/entities/CheckIn";
-import { validateItemLabel } from "@/entities/ListItem";
+import { createListItem, validateItemLabel } from "@/entities/ListItem";
 import { useDiaryMutation } from "@/hooks/useDiaryMutation";
 import { showErrorMessage } from "@/utils/messages";
 import { isBlank, isSameLabel } from "@/utils/text";
@@ -56,10 +56,10 @@ export function useLabelEntry(form, listItems) {
   // label is valid and normalised. Returns whether it was added.
   async function addLabel(kind, label) {
     if (kind === "emotion") return addEmotion(label);
-    const existingItem = listItems[kind].find((item) => isSameLabel(item.label, label));
-    const id = existingItem?.id ?? createId();
-    const isStored = Boolean(existingItem) || (await writeListItem((repository) => repository.appendItem({ id, kind, label })));
-    if (isStored) selectItem(kind, id);
+    const existingItem = listItems[kind].find((other) => isSameLabel(other.label, label));
+    const item = existingItem ?? { ...createListItem(kind, listItems[kind]), id: createId(), label };
+    const isStored = Boolean(existingItem) || (await writeListItem((repository) => repository.saveRecord(item)));
+    if (isStored) selectItem(kind, item.id);
     return isStored;
   }
 

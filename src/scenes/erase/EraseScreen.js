@@ -3,7 +3,6 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import ConfirmSheet from "@/components/ConfirmSheet";
 import TitleBanner from "@/components/TitleBanner";
-import { usePendingRoute } from "@/context/PendingRouteContext";
 import { useServices } from "@/context/ServicesContext";
 import { useSession } from "@/context/SessionContext";
 import { useDiaryMutation } from "@/hooks/useDiaryMutation";
@@ -16,12 +15,10 @@ export default function EraseScreen({ route }) {
   const { t } = useTranslation();
   const { access } = useServices();
   const { reloadSession } = useSession();
-  const { setPendingRoute } = usePendingRoute();
   const [isWordConfirmed, setIsWordConfirmed] = useState(false);
 
   const { mutate: eraseDiary, isPending: isErasing } = useDiaryMutation(async () => {
     await (reason === "corruption" ? access.eraseCorruptDiary() : access.eraseDiary());
-    setPendingRoute(null);
     reloadSession();
   });
 

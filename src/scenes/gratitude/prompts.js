@@ -1,11 +1,10 @@
 import { PROMPT_KEYS } from "@/entities/GratitudeEntry";
+import { countDates } from "@/utils/dates";
 
-const MS_PER_DAY = 86_400_000;
+const ROTATION_START_DATE = "1970-01-01";
 
 export function getDailyPromptKey(date) {
-  // A "YYYY-MM-DD" string parses as midnight UTC, so the quotient is an integer in every time zone.
-  const daysSinceEpoch = Date.parse(date) / MS_PER_DAY;
-  return PROMPT_KEYS.at(daysSinceEpoch % PROMPT_KEYS.length);
+  return PROMPT_KEYS.at(countDates(ROTATION_START_DATE, date) % PROMPT_KEYS.length);
 }
 
 // randomFraction is at least 0 and less than 1.

@@ -20,7 +20,7 @@ const TILES = [
   { routeName: "Journal", labelKey: "titles.journal", icon: NotebookPen },
   { routeName: "Gratitude", labelKey: "titles.gratitude", icon: Heart },
   { routeName: "Cbt", labelKey: "titles.cbt", icon: Brain },
-  { routeName: "Coping", labelKey: "titles.coping", icon: Sprout },
+  { routeName: "ItemList", params: { kind: "strategy" }, labelKey: "titles.coping", icon: Sprout },
   { routeName: "SafetyPlan", labelKey: "titles.safetyPlan", icon: Shield },
   { routeName: "Settings", labelKey: "titles.settings", icon: Settings },
 ];
@@ -31,11 +31,11 @@ export default function FeatureTiles() {
   const navigation = useNavigation();
   return (
     <View className="-m-1 flex-row flex-wrap">
-      {TILES.map(({ routeName, labelKey, icon }) => (
+      {TILES.map(({ routeName, params, labelKey, icon }) => (
         <View key={routeName} className="min-w-[50%] max-w-full grow p-1">
           <Touchable
             label={t(labelKey)}
-            onPress={() => navigation.navigate(routeName)}
+            onPress={() => navigation.navigate(routeName, params)}
             className={`${PANEL_CLASSES} flex-row items-center gap-2.5 py-3 pl-3 pr-1`}
           >
             <IconBadge icon={icon} />

@@ -16,11 +16,11 @@ import ReorderablePage from "./ReorderablePage";
 import { useItemOrder } from "./useItemOrder";
 
 // Manages the symptoms, triggers or coping strategies. The label editor is in the footer, which stays above the keyboard.
-export default function ItemListPage({ kind, title, storedItems }) {
+export default function ItemListPage({ kind, title, storedItems, initialEditedId }) {
   const { t } = useTranslation();
   const { createId } = useServices();
   const [selectedId, setSelectedId] = useState(null);
-  const [editedId, setEditedId] = useState(null);
+  const [editedId, setEditedId] = useState(initialEditedId);
   // An open sheet would cover the error message.
   const { activeItems, archivedItems, moveItem } = useItemOrder(storedItems, { onMoveError: () => setSelectedId(null) });
   const selectedItem = storedItems.find((item) => item.id === selectedId);

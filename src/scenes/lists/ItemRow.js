@@ -14,7 +14,7 @@ import { isUnreadable } from "./items";
 // Only a coping strategy has item.metric.
 export default function ItemRow({ item, isHighlighted, onPress }) {
   const { t } = useTranslation();
-  const { detail, value, accessibleValue, fraction } = item.metric ?? {};
+  const { detail, value, fraction } = item.metric ?? {};
   return (
     <View className={`flex-row ${isHighlighted ? "rounded-card border border-tide bg-raised" : PANEL_CLASSES}`}>
       {item.archived ? (
@@ -25,7 +25,7 @@ export default function ItemRow({ item, isHighlighted, onPress }) {
         <DragHandle />
       )}
       <Touchable
-        label={[item.label, detail, accessibleValue].filter(Boolean).join(", ")}
+        label={[item.label, detail, value && t("lists.averageRating", { value })].filter(Boolean).join(", ")}
         accessibilityHint={t("lists.rowHint")}
         onPress={onPress}
         className="min-h-14 flex-1 flex-row items-center gap-3 py-3 pr-3.5"

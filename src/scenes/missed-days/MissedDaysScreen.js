@@ -8,18 +8,16 @@ import TitleBanner from "@/components/TitleBanner";
 import { createCheckIn } from "@/entities/CheckIn";
 import { useDiaryMutation } from "@/hooks/useDiaryMutation";
 import { useRecentMoods } from "@/hooks/useRecentMoods";
-import { waitForDelay } from "@/utils/timers";
+import { DOUBLE_TAP_TIMEOUT_MS, waitForDelay } from "@/utils/timers";
 import MissedDayPanel from "./MissedDayPanel";
-
-// A filled day stays in place this long, so the second press of a double tap cannot land on the next day.
-const REMOVAL_DELAY_MS = 400;
 
 export default function MissedDaysScreen() {
   const { t } = useTranslation();
   const missedDays = useRecentMoods()?.missedDays;
   const quickFill = useDiaryMutation(async ({ checkIns }, values) => {
     await checkIns.saveRecord(createCheckIn({ ...values, quick: true }));
-    await waitForDelay(REMOVAL_DELAY_MS);
+    // The filled day stays in the list meanwhile, so the second press of a double tap cannot land on the next day.
+    await waitForDelay(DOUBLE_TAP_TIMEOUT_MS);
   });
   if (!missedDays) return <LoadingPage title={t("titles.missedDays")} />;
 

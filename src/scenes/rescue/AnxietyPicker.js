@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import ActionButton from "@/components/ActionButton";
 import AppText from "@/components/AppText";
+import ClearButton from "@/components/ClearButton";
 import NumberPicker from "@/components/NumberPicker";
 import SectionHeading from "@/components/SectionHeading";
 import { ANXIETY_MAX } from "@/entities/fields";
@@ -18,12 +18,7 @@ export default function AnxietyPicker({ label, hint, value, onChange }) {
               {hint}
             </AppText>
           ) : (
-            <ActionButton
-              variant="mutedLink"
-              label={t("common.clear")}
-              accessibleLabel={t("common.clearField", { label })}
-              onPress={() => onChange(null)}
-            />
+            <ClearButton fieldLabel={label} onPress={() => onChange(null)} />
           )}
         </View>
       </SectionHeading>

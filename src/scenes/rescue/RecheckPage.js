@@ -6,13 +6,13 @@ import ActionButton from "@/components/ActionButton";
 import MoodField from "@/components/MoodField";
 import Page from "@/components/Page";
 import TitleBanner from "@/components/TitleBanner";
+import { closeScreen } from "@/utils/closeScreen";
+import { DOUBLE_TAP_TIMEOUT_MS } from "@/utils/timers";
 import AnxietyPicker from "./AnxietyPicker";
 import { getRecheckOutcome } from "./recheckOutcome";
 import RecheckResult from "./RecheckResult";
 import SafetyPlanRow from "./SafetyPlanRow";
 import { useStartExercise } from "./useStartExercise";
-
-const DOUBLE_TAP_TIMEOUT_MS = 400;
 
 // onSave receives the changed fields of session, or nothing to retry a failed write.
 export default function RecheckPage({ session, cycleCount, isSaved, hasSaveFailed, onSave }) {
@@ -40,10 +40,6 @@ export default function RecheckPage({ session, cycleCount, isSaved, hasSaveFaile
     return navigation.addListener("beforeRemove", () => onSave());
   }, [navigation, hasSaveFailed, onSave]);
 
-  function closeRecheck() {
-    if (navigation.isFocused()) navigation.goBack();
-  }
-
   const otherExerciseButton = (
     <ActionButton
       variant="secondary"
@@ -55,7 +51,7 @@ export default function RecheckPage({ session, cycleCount, isSaved, hasSaveFaile
   return (
     <Page
       header={<TitleBanner title={t("recheck.title")} subtitle={question} />}
-      footer={<ActionButton label={t("common.done")} isDisabled={!isDoneEnabled} onPress={closeRecheck} />}
+      footer={<ActionButton label={t("common.done")} isDisabled={!isDoneEnabled} onPress={() => closeScreen(navigation)} />}
     >
       <AnxietyPicker label={t("sections.anxiety")} value={session.anxietyAfter} onChange={(anxietyAfter) => onSave({ anxietyAfter })} />
       <RecheckResult session={session} isSaved={isSaved} hasSaveFailed={hasSaveFailed} onRetry={onSave} />

@@ -1,8 +1,10 @@
 import { Controller } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import ActionButton from "@/components/ActionButton";
+import ClearButton from "@/components/ClearButton";
 import DeleteRecordButton from "@/components/DeleteRecordButton";
 import EditorStatus from "@/components/EditorStatus";
+import { EXERCISE_ICONS } from "@/components/exerciseIcons";
 import MoodField from "@/components/MoodField";
 import Notice from "@/components/Notice";
 import Page from "@/components/Page";
@@ -13,7 +15,6 @@ import { useRecordEditor } from "@/hooks/useRecordEditor";
 import { formatTime } from "@/utils/formats";
 import { joinDetails } from "@/utils/text";
 import AnxietyPicker from "./AnxietyPicker";
-import { EXERCISE_ICONS } from "./exerciseIcons";
 
 const ANXIETY_FIELD_NAMES = ["anxietyBefore", "anxietyAfter"];
 
@@ -50,15 +51,7 @@ export default function RescueSessionForm({ source }) {
         render={({ field }) => (
           <>
             <MoodField hint={t("common.notSet")} value={field.value} onChange={field.onChange} />
-            {field.value !== null && (
-              <ActionButton
-                variant="mutedLink"
-                label={t("common.clear")}
-                accessibleLabel={t("common.clearField", { label: t("common.mood") })}
-                onPress={() => field.onChange(null)}
-                className="-my-3 self-end"
-              />
-            )}
+            {field.value !== null && <ClearButton fieldLabel={t("common.mood")} onPress={() => field.onChange(null)} className="-my-3 self-end" />}
           </>
         )}
       />

@@ -2,9 +2,9 @@ import Play from "lucide-react-native/icons/play";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import AppText from "@/components/AppText";
+import { EXERCISE_ICONS } from "@/components/exerciseIcons";
 import Touchable from "@/components/Touchable";
 import { COLORS } from "@/utils/tokens";
-import { EXERCISE_ICONS } from "./exerciseIcons";
 
 export default function StartButton({ kind, onPress }) {
   const { t } = useTranslation();

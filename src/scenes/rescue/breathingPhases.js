@@ -1,4 +1,4 @@
-export const MS_PER_SECOND = 1_000;
+import { MS_PER_SECOND } from "@/utils/timers";
 
 // targetExpansion is the size of the circle at the end of the phase, from 0 (smallest) to 1 (largest).
 const PHASES = [

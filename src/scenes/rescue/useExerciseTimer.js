@@ -1,6 +1,6 @@
 import { useEffect, useState } from "react";
 import { useAppStateChange } from "@/context/useAppStateChange";
-import { MS_PER_SECOND } from "./breathingPhases";
+import { MS_PER_SECOND } from "@/utils/timers";
 
 // Whole milliseconds keep the differences between readings exact.
 function readClockMs() {

@@ -32,7 +32,7 @@ export default function SettingsScreen({ navigation }) {
         <ListRow icon={ListChecks} title={t("settings.sections.title")} onPress={() => navigation.navigate("CheckInSections")} />
         <ListRow icon={Activity} title={t("sections.symptoms")} onPress={() => navigation.navigate("ItemList", { kind: "symptom" })} />
         <ListRow icon={Zap} title={t("sections.triggers")} onPress={() => navigation.navigate("ItemList", { kind: "trigger" })} />
-        <ListRow icon={Sprout} title={t("sections.coping")} onPress={() => navigation.navigate("Coping")} />
+        <ListRow icon={Sprout} title={t("sections.coping")} onPress={() => navigation.navigate("ItemList", { kind: "strategy" })} />
       </Section>
       <Section title={t("settings.yourData")}>
         <ListRow icon={KeyRound} title={t("pinChange.title")} onPress={() => navigation.navigate("ChangePin")} />

@@ -16,19 +16,6 @@ export function createListItemRepository(dependencies) {
     return repository.selectRecords("ORDER BY sortOrder, sequence", []);
   }
 
-  function appendItem({ id, kind, label }) {
-    return database.runTransaction(async (connection) => {
-      const [{ sortOrder }] = await connection.getAllAsync("SELECT COALESCE(MAX(sortOrder) + 1, 0) AS sortOrder FROM listItems WHERE kind = ?", [
-        kind,
-      ]);
-      await repository.upsertRecords(connection, [{ id, kind, label, labelKey: null, builtIn: false, archived: false, sortOrder }]);
-    });
-  }
-
-  function renameItem(item, label) {
-    return repository.saveRecord({ ...item, label, labelKey: null });
-  }
-
   function setArchived(id, archived) {
     return database.executeStatement("UPDATE listItems SET archived = ? WHERE id = ?", [BOOLEAN.encodeValue(archived), id]);
   }
@@ -38,5 +25,5 @@ export function createListItemRepository(dependencies) {
     return database.executeStatement(sql, [JSON.stringify(orderedIds)]);
   }
 
-  return { ...repository, listAllItems, appendItem, renameItem, setArchived, reorderItems };
+  return { ...repository, listAllItems, setArchived, reorderItems };
 }

@@ -1,12 +1,14 @@
+import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import SliderField from "@/components/SliderField";
 import { ANXIETY_MAX } from "@/entities/fields";
-import SliderField from "./SliderField";
 
-export default function AnxietyField({ label, value, onChange }) {
+export default function AnxietyField({ control }) {
   const { t } = useTranslation();
+  const { value, onChange } = useController({ control, name: "anxiety" }).field;
   return (
     <SliderField
-      label={label}
+      label={t("sections.anxiety")}
       value={value}
       onChange={onChange}
       max={ANXIETY_MAX}
