@@ -7,7 +7,6 @@ import { StatusBar } from "expo-status-bar";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { SafeAreaProvider } from "react-native-safe-area-context";
-import MessageHost from "@/components/MessageHost";
 import PrivacyCover from "@/components/PrivacyCover";
 import { PendingRouteProvider } from "@/context/PendingRouteContext";
 import { ServicesProvider } from "@/context/ServicesContext";
@@ -34,7 +33,6 @@ export default function App({ services }) {
             </SessionProvider>
           </ServicesProvider>
           <StatusBar style="light" />
-          <MessageHost />
           <PrivacyCover />
         </KeyboardProvider>
       </SafeAreaProvider>

@@ -16,7 +16,7 @@ export default function ChoiceCard({ label, description, role = "checkbox", isCh
       accessibilityHint={description}
       isChecked={isChecked}
       onPress={onPress}
-      className={`flex-row gap-2.5 rounded-card ${cardClasses}`}
+      className={`flex-row gap-2.5 rounded-card ${description ? "" : "items-center"} ${cardClasses}`}
     >
       <View className={`h-6 w-6 items-center justify-center ${indicatorClasses}`}>{isChecked && <Check size={16} color={COLORS.night} />}</View>
       <View className="flex-1">

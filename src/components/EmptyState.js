@@ -8,7 +8,7 @@ const WAVE_PROPS = { fill: "none", strokeWidth: 4, strokeLinecap: "round" };
 export default function EmptyState({ icon: Icon, title, message }) {
   return (
     <View className="items-center gap-2 py-6">
-      <View className="items-center">
+      <View aria-hidden className="items-center">
         <Svg width={168} height={124}>
           <Circle cx={84} cy={44} r={40} fill={COLORS.raised} />
           <Circle cx={22} cy={30} r={2} fill={COLORS.outline} />

@@ -3,7 +3,7 @@ import { COLORS } from "@/utils/tokens";
 
 export default function IconBadge({ icon: Icon, color = "tide" }) {
   return (
-    <View className="h-10 w-10 items-center justify-center rounded-full bg-raised">
+    <View aria-hidden className="h-10 w-10 items-center justify-center rounded-full bg-raised">
       <Icon size={20} color={COLORS[color]} />
     </View>
   );

@@ -1,16 +1,16 @@
 import { useWindowDimensions, View } from "react-native";
 import { listIntegers } from "@/utils/numbers";
+import { NARROW_WINDOW_WIDTH } from "@/utils/tokens";
 import AppText from "./AppText";
 import Touchable from "./Touchable";
 
 const CHECKED_CLASSES = { tide: "bg-tide", anxiety: "bg-anxiety" };
 const MAX_COLUMN_COUNT = 6;
-// Below this width, six 44-point targets fit only with narrower gaps.
-const COMPACT_WINDOW_WIDTH = 340;
 
 // One radio button per integer from min to max. getOptionLabel returns the accessible name of an integer.
 export default function NumberPicker({ label, min, max, value, onChange, color = "tide", getOptionLabel = String }) {
-  const isCompact = useWindowDimensions().width < COMPACT_WINDOW_WIDTH;
+  // In a narrow window, six 44-point targets fit only with smaller gaps.
+  const isCompact = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
   const options = listIntegers(min, max);
   const columnWidth = `${Math.floor(10_000 / Math.min(options.length, MAX_COLUMN_COUNT)) / 100}%`;
   return (

@@ -4,7 +4,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { TextInput, useWindowDimensions, View } from "react-native";
 import { PIN_MAX_LENGTH, pinSchema } from "@/entities/Pin";
-import { COLORS } from "@/utils/tokens";
+import { COLORS, SHORT_WINDOW_HEIGHT } from "@/utils/tokens";
 import AppText from "./AppText";
 import FieldError from "./FieldError";
 import PinDots from "./PinDots";
@@ -12,12 +12,11 @@ import { AUTOFILL_OFF_PROPS } from "./TextField";
 import Touchable from "./Touchable";
 
 const DIGIT_ROWS = ["123", "456", "789"];
-export const COMPACT_WINDOW_HEIGHT = 760;
 
 // Calls onSubmit with a valid PIN and clears itself. statusMessage is not announced, so it can change every second.
 export default function PinPad({ title, statusMessage, errorMessage, isDisabled = false, onSubmit }) {
   const { t } = useTranslation();
-  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
+  const isCompact = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
   const [pin, setPin] = useState("");
   const [hasInvalidLength, setHasInvalidLength] = useState(false);
   const keyClasses = `w-[76px] items-center justify-center rounded-full ${isCompact ? "min-h-[52px]" : "min-h-[76px]"}`;

@@ -39,6 +39,7 @@ export default function Sheet({ title, onClose, children }) {
           accessibilityRole={null}
           accessibilityLabel={null}
           enablePanDownToClose
+          overDragResistanceFactor={0}
           topInset={insets.top + BACKDROP_MIN_HEIGHT}
           backgroundComponent={SheetBackground}
           handleComponent={SheetHandle}

@@ -1,6 +1,7 @@
 import { DarkTheme, NavigationContainer } from "@react-navigation/native";
 import { createStackNavigator } from "@react-navigation/stack";
 import LoadingPage from "@/components/LoadingPage";
+import MessageHost from "@/components/MessageHost";
 import { usePendingRoute } from "@/context/PendingRouteContext";
 import { useSession } from "@/context/SessionContext";
 import { COLORS } from "@/utils/tokens";
@@ -22,7 +23,7 @@ export default function RootNavigator() {
 
   const opensPendingRoute = status === "unlocked" && pendingRoute !== null;
   return (
-    // The key discards the whole stack when the status changes: no transition shows the diary after a lock, and Back cannot return to it.
+    // The key discards every screen and message when the status changes: no transition shows the diary after a lock, and Back cannot return to it.
     <NavigationContainer
       key={status}
       theme={THEME}
@@ -36,6 +37,7 @@ export default function RootNavigator() {
           <Stack.Screen key={name} name={name} component={component} />
         ))}
       </Stack.Navigator>
+      <MessageHost />
     </NavigationContainer>
   );
 }

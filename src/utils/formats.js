@@ -1,19 +1,24 @@
 import dayjs from "dayjs";
 import "dayjs/locale/es";
 import "dayjs/locale/fr";
+import advancedFormat from "dayjs/plugin/advancedFormat";
 import utc from "dayjs/plugin/utc";
 import { capitalizeText } from "./text";
 
 dayjs.extend(utc);
+// Adds the Do token, for the French "1er".
+dayjs.extend(advancedFormat);
 
 const DATE_PATTERNS = {
-  full: { en: "dddd, MMMM D, YYYY", fr: "dddd D MMMM YYYY", es: "dddd, D [de] MMMM [de] YYYY" },
-  weekdayAndDay: { en: "dddd, MMMM D", fr: "dddd D MMMM", es: "dddd, D [de] MMMM" },
-  dayAndYear: { en: "MMMM D, YYYY", fr: "D MMMM YYYY", es: "D [de] MMMM [de] YYYY" },
-  day: { en: "MMMM D", fr: "D MMMM", es: "D [de] MMMM" },
-  shortDay: { en: "MMM D", fr: "D MMM", es: "D MMM" },
+  full: { en: "dddd, MMMM D, YYYY", fr: "dddd Do MMMM YYYY", es: "dddd, D [de] MMMM [de] YYYY" },
+  fullWithShortWeekday: { en: "ddd, MMMM D, YYYY", fr: "ddd Do MMMM YYYY", es: "ddd, D [de] MMMM [de] YYYY" },
+  weekdayAndDay: { en: "dddd, MMMM D", fr: "dddd Do MMMM", es: "dddd, D [de] MMMM" },
+  dayAndYear: { en: "MMMM D, YYYY", fr: "Do MMMM YYYY", es: "D [de] MMMM [de] YYYY" },
+  day: { en: "MMMM D", fr: "Do MMMM", es: "D [de] MMMM" },
+  shortDay: { en: "MMM D", fr: "Do MMM", es: "D MMM" },
   dayNumber: { en: "D", fr: "D", es: "D" },
   monthAndYear: { en: "MMMM YYYY", fr: "MMMM YYYY", es: "MMMM [de] YYYY" },
+  shortMonthAndYear: { en: "MMM YYYY", fr: "MMM YYYY", es: "MMM [de] YYYY" },
   shortMonth: { en: "MMM", fr: "MMM", es: "MMM" },
   year: { en: "YYYY", fr: "YYYY", es: "YYYY" },
   weekday: { en: "dddd", fr: "dddd", es: "dddd" },

@@ -20,3 +20,7 @@ exports.COLORS = {
 exports.MOOD_COLORS = ["#9F71B4", "#C471A1", "#DB7B83", "#E68B6B", "#E79F5C", "#DEB660", "#C5D07B", "#A9E5AA", "#9CF3D4", "#AEFAF6"];
 
 exports.FONT_FAMILIES = { regular: "SourceSans3_400Regular", strong: "SourceSans3_600SemiBold", heavy: "SourceSans3_700Bold" };
+
+// Below these window sizes, layouts switch to their compact form.
+exports.NARROW_WINDOW_WIDTH = 360;
+exports.SHORT_WINDOW_HEIGHT = 760;

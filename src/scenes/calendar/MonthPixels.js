@@ -46,7 +46,7 @@ export default function MonthPixels({ monthStart, moodByDate, onSelect }) {
 
   return (
     <Touchable
-      label={t("calendar.monthSummary", { month: formatDateTitle(monthStart, "monthAndYear", i18n.language), count: loggedDayCount })}
+      label={t("calendar.monthSummary", { month: formatDateTitle(monthStart, "shortMonthAndYear", i18n.language), count: loggedDayCount })}
       isDisabled={isFuture}
       onPress={() => onSelect(monthStart)}
       className="gap-1 rounded-cell border border-line bg-card p-2"

@@ -8,11 +8,12 @@ import Settings from "lucide-react-native/icons/settings";
 import Shield from "lucide-react-native/icons/shield";
 import Sprout from "lucide-react-native/icons/sprout";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import AppText from "@/components/AppText";
 import IconBadge from "@/components/IconBadge";
 import { PANEL_CLASSES } from "@/components/Panel";
 import Touchable from "@/components/Touchable";
+import { COLORS, NARROW_WINDOW_WIDTH } from "@/utils/tokens";
 
 const TILES = [
   { routeName: "Calendar", labelKey: "titles.calendar", icon: Calendar },
@@ -29,16 +30,17 @@ const TILES = [
 export default function FeatureTiles() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
   return (
     <View className="-m-1 flex-row flex-wrap">
-      {TILES.map(({ routeName, params, labelKey, icon }) => (
+      {TILES.map(({ routeName, params, labelKey, icon: Icon }) => (
         <View key={routeName} className="min-w-[50%] max-w-full grow p-1">
           <Touchable
             label={t(labelKey)}
             onPress={() => navigation.navigate(routeName, params)}
-            className={`${PANEL_CLASSES} flex-row items-center gap-2.5 py-3 pl-3 pr-1`}
+            className={`${PANEL_CLASSES} min-h-14 flex-row items-center gap-2.5 py-3 pl-3 pr-1`}
           >
-            <IconBadge icon={icon} />
+            {isNarrow ? <Icon size={20} color={COLORS.tide} /> : <IconBadge icon={Icon} />}
             <AppText variant="bodyStrong" className="shrink">
               {t(labelKey)}
             </AppText>

@@ -23,9 +23,9 @@ export default function HomeScreen() {
   return (
     <Page header={<HomeBanner today={today} moodByDate={moodByDate} />}>
       <View className="gap-2.5">
+        <SupportOffer todayCheckIns={todayCheckIns} />
         <DraftOffers drafts={drafts} />
         <TodayPanel isDiaryEmpty={firstCheckInDate === null} todayCheckIns={todayCheckIns} />
-        <SupportOffer todayCheckIns={todayCheckIns} />
         {missedDays.length > 0 && <MissedDaysBanner dayCount={missedDays.length} />}
         <RescueButton />
         <FeatureTiles />

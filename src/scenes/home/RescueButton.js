@@ -12,8 +12,7 @@ export default function RescueButton() {
   const navigation = useNavigation();
   return (
     <Touchable
-      label={t("titles.rescue")}
-      accessibilityHint={t("home.rescueHint")}
+      label={`${t("titles.rescue")}, ${t("home.rescueHint")}`}
       onPress={() => navigation.navigate("Rescue")}
       className="flex-row items-center gap-3.5 rounded-card bg-rescue p-4"
     >

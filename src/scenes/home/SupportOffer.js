@@ -17,13 +17,13 @@ export default function SupportOffer({ todayCheckIns }) {
 
   return (
     <Notice icon={HeartHandshake} title={t("home.support.title")} message={t("home.support.message")}>
+      <ActionButton variant="link" label={t("home.support.openRescue")} onPress={() => navigation.navigate("Rescue")} />
+      <ActionButton variant="link" label={t("home.support.openPlan")} onPress={() => navigation.navigate("SafetyPlan")} />
       <ActionButton
         variant="mutedLink"
         label={t("home.support.dismiss")}
         onPress={() => settingsMutation.mutate(() => ({ dismissedCheckInIds: distressIds }))}
       />
-      <ActionButton variant="link" label={t("home.support.openPlan")} onPress={() => navigation.navigate("SafetyPlan")} />
-      <ActionButton variant="link" label={t("home.support.openRescue")} onPress={() => navigation.navigate("Rescue")} />
     </Notice>
   );
 }

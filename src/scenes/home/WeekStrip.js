@@ -23,7 +23,14 @@ export default function WeekStrip({ today, moodByDate }) {
   return (
     <View className="-mx-1 flex-row flex-wrap">
       {listDates(addDays(today, 1 - DAYS_PER_WEEK), today).map((date) => (
-        <DayButton key={date} date={date} mood={moodByDate[date]} onPress={() => openDate(date)} className="min-w-[14.28%] items-center">
+        <DayButton
+          key={date}
+          date={date}
+          datePatternName="fullWithShortWeekday"
+          mood={moodByDate[date]}
+          onPress={() => openDate(date)}
+          className="min-w-[14.28%] items-center"
+        >
           {moodByDate[date] ? (
             <MoodBadge mood={moodByDate[date]} />
           ) : (

@@ -4,17 +4,18 @@ import { useWindowDimensions, View } from "react-native";
 import ActionButton from "@/components/ActionButton";
 import Logo from "@/components/Logo";
 import Page from "@/components/Page";
-import PinPad, { COMPACT_WINDOW_HEIGHT } from "@/components/PinPad";
+import PinPad from "@/components/PinPad";
 import { usePendingRoute } from "@/context/PendingRouteContext";
 import { useSession } from "@/context/SessionContext";
 import { usePinCheck } from "@/hooks/usePinCheck";
+import { SHORT_WINDOW_HEIGHT } from "@/utils/tokens";
 
 export default function LockScreen({ navigation }) {
   const { t } = useTranslation();
   const { unlockSession } = useSession();
   const { pendingRoute } = usePendingRoute();
   const pinPadProps = usePinCheck(unlockSession);
-  const hasRoomForLogo = useWindowDimensions().height >= COMPACT_WINDOW_HEIGHT;
+  const hasRoomForLogo = useWindowDimensions().height >= SHORT_WINDOW_HEIGHT;
   const destinationMessage = pendingRoute?.name === "SafetyPlan" ? t("lock.opensSafetyPlan") : null;
 
   return (

@@ -3,7 +3,7 @@ import { pinSchema } from "@/entities/Pin";
 import { createSettings, SETTINGS_ID } from "@/entities/Settings";
 import { findCredentials, insertCredentials, updateCredentials } from "../database/credentials";
 import { deleteAllRows } from "../database/deleteAllRows";
-import { CorruptDatabaseError } from "../database/errors";
+import { CorruptDatabaseError, isCorruptionError } from "../database/errors";
 import { reencryptTables } from "../database/reencryption";
 import { runInTransaction } from "../database/transaction";
 import { generateSalt } from "../vault/keyDerivation";
@@ -80,11 +80,16 @@ export function createAccess({ crypto, deriveKey, database, keyStore, repositori
     });
   }
 
-  function eraseDiary() {
-    return database.runExclusive(async (connection) => {
-      await runInTransaction(connection, deleteAllRows);
-      keyStore.clearCipher();
-    });
+  async function eraseDiary() {
+    try {
+      await database.runExclusive(async (connection) => {
+        await runInTransaction(connection, deleteAllRows);
+        keyStore.clearCipher();
+      });
+    } catch (error) {
+      if (!isCorruptionError(error)) throw error;
+      await eraseCorruptDiary();
+    }
   }
 
   // SQL cannot run on a corrupt database, so the file is deleted instead of its rows.

@@ -4,14 +4,13 @@ import { useWindowDimensions, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 import AppText from "@/components/AppText";
 import { MIN_POINT_COUNT } from "@/utils/statistics/metrics";
-import { COLORS } from "@/utils/tokens";
+import { COLORS, NARROW_WINDOW_WIDTH } from "@/utils/tokens";
 import { formatPeriod, formatRangeDates } from "../formatters";
 import { TimeAxis, ValueAxis } from "./Axes";
 import ChartTarget from "./ChartTarget";
 import EmptyChart from "./EmptyChart";
 import { createGridPath, getPointX, listDefinedIndexes, listTickIndexes, PLOT_HEIGHT, PLOT_WIDTH } from "./geometry";
 
-const NARROW_WINDOW_WIDTH = 360;
 const PLOT_STYLE = { aspectRatio: PLOT_WIDTH / PLOT_HEIGHT };
 
 // The axes, selection and readout of every chart. series has one point per period of range.
