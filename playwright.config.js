@@ -3,6 +3,11 @@ const which = require("which");
 
 const PORT = process.env.TEST_PORT ?? "8090";
 const CHROMIUM_COMMANDS = ["chromium", "chromium-browser", "google-chrome"];
+// The omnibox popups would load in every browser context and add a quarter to its start-up cost.
+const OMNIBOX_FEATURES = "WebUIOmniboxPopup,WebUIOmniboxAimPopup";
+// --disable-features replaces Playwright's own list, so the features that use the network are repeated.
+const NETWORK_FEATURES = "AimEnabled,HttpsUpgrades,LensOverlay,MediaRouter,NetworkTimeServiceQuerying,OptimizationHints,PreconnectToSearch,Translate";
+const CHROMIUM_ARGUMENTS = ["--disable-gpu", "--disable-quic", `--disable-features=${OMNIBOX_FEATURES},${NETWORK_FEATURES}`];
 
 function findChromiumPath() {
   const chromiumPath = process.env.CHROMIUM_PATH ?? CHROMIUM_COMMANDS.map((command) => which.sync(command, { nothrow: true })).find(Boolean);
@@ -24,7 +29,7 @@ module.exports = defineConfig({
     locale: "en-US",
     timezoneId: "UTC",
     actionTimeout: 15_000,
-    launchOptions: { executablePath: findChromiumPath(), args: ["--disable-gpu", "--disable-quic"] },
+    launchOptions: { executablePath: findChromiumPath(), args: CHROMIUM_ARGUMENTS },
   },
   webServer: { command: `npx sirv dev/dist --port ${PORT} --dev --quiet`, port: Number(PORT) },
 });

@@ -48,6 +48,6 @@ test("the current month is the last one", async ({ app }) => {
 
 test("a month opens from the year in pixels", async ({ app }) => {
   await app.selectRadio("Year");
-  await app.pressButton("January 2027, 1 day logged");
+  await app.pressButton("Jan 2027, 1 day logged");
   await expect(app.getByRole("button", "Tuesday, January 5, 2027, mood 9.0")).toBeVisible();
 });

@@ -1,5 +1,7 @@
 import { AppDriver, TODAY } from "./support/AppDriver";
 import { expect, test } from "./support/fixtures";
+import { TourDriver } from "./support/TourDriver";
+import { visitOnboarding } from "./support/tours";
 
 // React reports an error that a boundary caught to the console.
 test.use({ allowsConsoleErrors: true });
@@ -47,13 +49,14 @@ test("the breathing exercise runs without a database", async ({ app, page }) => 
   await expect(app.getByText("Cycle 1 of 4")).toBeVisible();
 });
 
-test("a corrupt file can be erased after confirmation", async ({ app, page }) => {
+test("a corrupt file can be erased after confirmation, and a new diary started", async ({ app, page }) => {
   await corruptDatabaseFile(page);
   await app.pressButton("Erase all data");
-  await app.fillField(/ERASE/, "erase");
-  await app.pressButton("Erase all data");
-  await app.pressSheetButton(/^Erase/);
-  await expect(app.getByRole("heading", "Choose your language")).toBeVisible();
+  await app.fillField("Type ERASE to confirm", " erase ");
+  await app.pressButton("Continue");
+  await app.pressSheetButton("Erase everything");
+  await visitOnboarding(new TourDriver(app));
+  await expect(app.getByRole("heading", "Make your first check-in")).toBeVisible();
 });
 
 test("a second tab opens the diary once the first is closed", async ({ context, page }) => {

@@ -6,14 +6,14 @@ const START_GROUNDING = /^Start grounding/;
 const SESSION = { date: TODAY, kind: "breathing", cycles: 4, completed: true, anxietyBefore: 8, anxietyAfter: 5, moodAfter: null };
 
 async function startExercise(app, buttonName) {
-  await app.pressButton("Rescue");
+  await app.pressButton(/^Rescue/);
   await app.selectRadio("Anxiety right now, 8 of 10");
   await app.pressButton(buttonName);
 }
 
 test("acceptance 5, breathing: the phases last 4, 7 and 8 s and the recheck opens after 76 s", async ({ app, page, database }) => {
   await app.launchUnlockedDiary();
-  await app.pressButton("Rescue");
+  await app.pressButton(/^Rescue/);
   await app.pauseClock();
   await app.pressButton(START_BREATHING);
   for (const cycleNumber of [1, 2, 3, 4]) {
@@ -45,7 +45,7 @@ test("acceptance 6, recheck: anxiety 8 before and 5 after shows −3 and stores 
 
 test("time in the background does not advance the exercise", async ({ app, page }) => {
   await app.launchUnlockedDiary();
-  await app.pressButton("Rescue");
+  await app.pressButton(/^Rescue/);
   await app.pauseClock();
   await app.pressButton(START_BREATHING);
   await page.clock.fastForward(5_000);
@@ -99,10 +99,10 @@ test("an exercise started from Lock is stored and ends on Lock", async ({ app, d
 
 test("past results are shown only when unlocked", async ({ app }) => {
   await app.launchUnlockedDiary({ rescueSessions: [SESSION, SESSION, SESSION] });
-  await app.pressButton("Rescue");
+  await app.pressButton(/^Rescue/);
   await expect(app.getByRole("group", "Breathing, 3 sessions, −3.0")).toBeVisible();
   await app.runInBackground(61_000);
-  await app.pressButton("Rescue");
+  await app.pressButton(/^Rescue/);
   await app.selectRadio("Anxiety right now, 8 of 10");
   await expect(app.getByText(/^What helped before/)).toBeHidden();
 });
@@ -161,7 +161,7 @@ test.describe("with a failed read", () => {
   test("Rescue keeps its start buttons", async ({ app, database }) => {
     await app.launchUnlockedDiary();
     await database.failNextStatement("FROM rescueSessions");
-    await app.pressButton("Rescue");
+    await app.pressButton(/^Rescue/);
     await expect(app.getByText(/^What helped before can't be shown/)).toBeVisible();
     await expect(app.getByRole("button", START_BREATHING)).toBeInViewport({ ratio: 1 });
     await expect(app.getByRole("button", START_GROUNDING)).toBeInViewport({ ratio: 1 });

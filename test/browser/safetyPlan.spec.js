@@ -40,7 +40,7 @@ test("editing one section keeps the others", async ({ app, database }) => {
 
 test("a plan requested while locked opens after the PIN", async ({ app }) => {
   await app.launchLockedDiary({ safetyPlan: SAFETY_PLAN });
-  await app.pressButton("Rescue");
+  await app.pressButton(/^Rescue/);
   await app.pressButton("Safety plan, Opens after your PIN");
   await expect(app.getByText("Your safety plan opens next.")).toBeVisible();
   await app.enterPin(PIN);

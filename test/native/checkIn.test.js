@@ -1,11 +1,41 @@
-import { screen } from "@testing-library/react-native";
-import { pressButton, renderUnlockedApp } from "./renderApp";
+import { fireEvent, screen } from "@testing-library/react-native";
+import { SETTINGS_ID } from "@/entities/Settings";
+import { saveSampleRecords } from "../fixtures/sampleRecords";
+import { advanceTime, pressButton, renderUnlockedApp } from "./renderApp";
 
-jest.useFakeTimers();
+// The date of SAMPLE_RECORDS.
+jest.useFakeTimers({ now: new Date(2026, 2, 18, 12) });
 
-test("a check-in is saved in two taps with the native components", async () => {
-  await renderUnlockedApp();
-  await pressButton("Bad, 3 of 10");
-  await pressButton("Save");
-  expect(await screen.findByText(/^1 check-in today/)).toBeOnTheScreen();
+beforeEach(() =>
+  renderUnlockedApp(async (services) => {
+    await saveSampleRecords(services);
+    await services.repositories.settings.updateRecord(SETTINGS_ID, () => ({ hiddenSections: ["medication"] }));
+  }),
+);
+
+async function openEditor(...buttonNames) {
+  for (const name of buttonNames) await pressButton(name);
+  await screen.findByRole("button", { name: "Save" });
+}
+
+test("an archived trigger is hidden from a new check-in", async () => {
+  await openEditor("Bad, 3 of 10");
+  expect(screen.queryByRole("checkbox", { name: "École" })).toBeNull();
+});
+
+test("an archived trigger stays on the check-in that has it", async () => {
+  await openEditor("Calendar", /^Bad · anxiety/);
+  expect(screen.getByRole("checkbox", { name: "École" })).toBeChecked();
+});
+
+test("a hidden section is shown on a check-in that has an answer in it", async () => {
+  await openEditor("Calendar", /^Bad · anxiety/);
+  expect(screen.getByRole("radio", { name: "Partly" })).toBeChecked();
+});
+
+test("a screen reader's first increment sets anxiety to 0", async () => {
+  await openEditor("Bad, 3 of 10");
+  fireEvent(screen.getByRole("slider", { name: "Anxiety" }), "accessibilityAction", { nativeEvent: { actionName: "increment" } });
+  await advanceTime(0);
+  expect(screen.getByRole("slider", { name: "Anxiety" })).toHaveAccessibilityValue({ text: "0" });
 });

@@ -1,24 +1,20 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 import { listIntegers } from "@/utils/numbers";
-import { pressButton, renderUnlockedApp } from "./renderApp";
+import { advanceTime, pressButton, renderUnlockedApp } from "./renderApp";
 
 jest.useFakeTimers();
 
 // Each search batch waits until its function in this array is called.
 let batchResolvers;
 
-function advanceTimers() {
-  return act(() => jest.advanceTimersByTimeAsync(1_000));
-}
-
 async function enterQuery(query) {
   fireEvent.changeText(await screen.findByLabelText("Search your journal"), query);
-  await advanceTimers();
+  await advanceTime(1_000);
 }
 
 async function finishFirstBatch() {
   batchResolvers[0]();
-  await advanceTimers();
+  await advanceTime(1_000);
 }
 
 beforeEach(async () => {
@@ -49,7 +45,7 @@ test("changing the query stops the previous search", async () => {
 
 test("leaving the screen stops the search", async () => {
   await pressButton("Back");
-  await advanceTimers();
+  await advanceTime(1_000);
   await finishFirstBatch();
   expect(batchResolvers).toHaveLength(1);
 });

@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import * as pageModule from "@/components/Page";
 import { BODY_MAX_LENGTH } from "@/entities/JournalEntry";
 import * as keyDerivationModule from "../fakes/reversibleKeyDerivation";
-import { pressButton, renderUnlockedApp } from "./renderApp";
+import { advanceTime, pressButton, renderUnlockedApp } from "./renderApp";
 
 jest.useFakeTimers();
 
@@ -43,7 +43,7 @@ test("keystrokes in a 100,000-character entry do not re-render the screen", asyn
 
 test("keystrokes in a 100,000-character entry share one encryption and one write", async () => {
   await typeUpToLimit();
-  await act(() => jest.advanceTimersByTimeAsync(DRAFT_DELAY_MS));
+  await advanceTime(DRAFT_DELAY_MS);
   const transactionCount = observeStatement.mock.calls.filter(([sql]) => sql === "COMMIT").length;
   expect({ encryptionCount: encryptText.mock.calls.length, transactionCount }).toEqual({ encryptionCount: 1, transactionCount: 1 });
 });

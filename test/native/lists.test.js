@@ -7,7 +7,7 @@ async function typeNewStrategy(label) {
   const services = await renderUnlockedApp();
   await pressButton("Coping");
   await pressButton("New strategy");
-  fireEvent.changeText(screen.getByLabelText("New strategy"), label);
+  fireEvent.changeText(await screen.findByLabelText("New strategy"), label);
   return services;
 }
 

@@ -1,7 +1,6 @@
-import { act, screen } from "@testing-library/react-native";
-import { DeviceEventEmitter } from "react-native";
+import { screen } from "@testing-library/react-native";
 import { TEST_PIN } from "../fakes/testServices";
-import { pressButton, renderUnlockedApp } from "./renderApp";
+import { pressButton, pressHardwareBack, renderUnlockedApp } from "./renderApp";
 
 jest.useFakeTimers();
 
@@ -15,10 +14,6 @@ async function openPinChange() {
   await pressButton("Settings");
   await pressButton("Change PIN");
   return services;
-}
-
-async function pressHardwareBack() {
-  await act(async () => DeviceEventEmitter.emit("hardwareBackPress"));
 }
 
 test("Android's Back leaves a PIN change that has not started", async () => {

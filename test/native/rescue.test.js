@@ -1,8 +1,8 @@
-import { act, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { AndroidHaptics, performAndroidHapticsAsync } from "expo-haptics";
-import { AccessibilityInfo, DeviceEventEmitter } from "react-native";
+import { AccessibilityInfo } from "react-native";
 import { isScreenKeptAwake } from "../fakes/keepAwake";
-import { pressButton, renderUnlockedApp } from "./renderApp";
+import { advanceTime, pressButton, pressHardwareBack, renderUnlockedApp } from "./renderApp";
 
 jest.mock("expo-haptics", () => ({ ...jest.requireActual("expo-haptics"), performAndroidHapticsAsync: jest.fn(async () => {}) }));
 jest.mock("expo-keep-awake", () => require("../fakes/keepAwake"));
@@ -10,42 +10,28 @@ jest.useFakeTimers();
 
 async function startExercise(buttonName) {
   await renderUnlockedApp();
-  await pressButton("Rescue");
+  await pressButton(/^Rescue/);
   jest.clearAllMocks();
-  await pressButtonAndFlush(buttonName);
-}
-
-async function advanceTime(...durationsMs) {
-  for (const durationMs of durationsMs) await act(() => jest.advanceTimersByTimeAsync(durationMs));
-}
-
-// Lets the write that the press starts settle inside act.
-async function pressButtonAndFlush(name) {
-  await pressButton(name);
-  await advanceTime(0);
-}
-
-async function pressHardwareBack() {
-  act(() => DeviceEventEmitter.emit("hardwareBackPress"));
-  await advanceTime(0);
+  await pressButton(buttonName);
 }
 
 test("each phase plays the haptic that needs no permission", async () => {
   await startExercise(/^Start breathing/);
-  await advanceTime(4_000, 7_000);
+  await advanceTime(4_000);
+  await advanceTime(7_000);
   expect(performAndroidHapticsAsync.mock.calls.flat()).toEqual(Array(3).fill(AndroidHaptics.Virtual_Key));
 });
 
 test("each phase is announced to the screen reader", async () => {
   await startExercise(/^Start breathing/);
-  await advanceTime(4_000, 7_000, 8_000);
+  for (const durationMs of [4_000, 7_000, 8_000]) await advanceTime(durationMs);
   expect(AccessibilityInfo.announceForAccessibility.mock.calls.flat()).toEqual(["Breathe in", "Hold", "Breathe out", "Breathe in"]);
 });
 
 test.each(["Pause", "Stop"])("the screen is kept awake until %s", async (buttonName) => {
   await startExercise(/^Start breathing/);
   expect(isScreenKeptAwake()).toBe(true);
-  await pressButtonAndFlush(buttonName);
+  await pressButton(buttonName);
   expect(isScreenKeptAwake()).toBe(false);
 });
 
@@ -57,14 +43,14 @@ test.each([/^Start breathing/, /^Start grounding/])("Android's Back opens the re
 
 test("Android's Back on the recheck returns to Home", async () => {
   await startExercise(/^Start breathing/);
-  await pressButtonAndFlush("Stop");
+  await pressButton("Stop");
   await pressHardwareBack();
   expect(await screen.findByRole("button", { name: "Lock now" })).toBeOnTheScreen();
 });
 
 test("a write that never settles does not delay the exercise", async () => {
   const { sqlite } = await renderUnlockedApp();
-  await pressButtonAndFlush("Rescue");
+  await pressButton(/^Rescue/);
   sqlite.beforeStatement = () => new Promise(() => {});
   await pressButton(/^Start breathing/);
   await advanceTime(76_000);
@@ -73,14 +59,14 @@ test("a write that never settles does not delay the exercise", async () => {
 
 test("Done is disabled for the second press of a double tap on Stop", async () => {
   await startExercise(/^Start breathing/);
-  await pressButtonAndFlush("Stop");
+  await pressButton("Stop");
   expect(screen.getByRole("button", { name: "Done" })).toBeDisabled();
 });
 
 test("the exercise uses the selected cycle count", async () => {
   await renderUnlockedApp();
-  await pressButton("Rescue");
+  await pressButton(/^Rescue/);
   await pressButton("More cycles");
-  await pressButtonAndFlush(/^Start breathing/);
+  await pressButton(/^Start breathing/);
   expect(await screen.findByText("Cycle 1 of 5")).toBeOnTheScreen();
 });

@@ -34,6 +34,14 @@ test("after a failure at any statement, every record remains", async () => {
   }
 });
 
+test("a diary whose rows cannot be deleted because of corruption is still erased", async () => {
+  services.sqlite.beforeStatement = (sql) => {
+    if (sql === "DELETE FROM journalEntries") throw new Error("database disk image is malformed");
+  };
+  await services.access.eraseDiary();
+  expect(await services.access.loadSettings()).toBeNull();
+});
+
 test("the attempt count is cleared even when the app is killed right after the erase", async () => {
   await expect(services.access.verifyPin("0000")).rejects.toThrow(PinRejectedError);
   await services.access.eraseDiary();

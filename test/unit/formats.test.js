@@ -23,6 +23,10 @@ test.each([
   expect(formatDateTitle("2027-03-18", "full", language)).toBe(expectedText);
 });
 
+test("French writes the first day of a month as an ordinal", () => {
+  expect(formatDateTitle("2027-04-01", "day", "fr")).toBe("1er avril");
+});
+
 test("an excerpt ends at a word boundary", () => {
   expect(createExcerpt("word123\n".repeat(50))).toBe(`${"word123 ".repeat(11).trim()}…`);
 });
