@@ -4,7 +4,8 @@ import Column from "./Column";
 import PageFrame from "./PageFrame";
 
 // A Page with a virtualised list: children precede the records and listFooter follows them.
-export default function ListPage({ header, footer, records, renderRecord, onEndReached, listFooter, children }) {
+// initialRecordCount is the number of records that fill the first screen.
+export default function ListPage({ header, footer, records, initialRecordCount = 8, renderRecord, onEndReached, listFooter, children }) {
   return (
     <PageFrame
       header={header}
@@ -12,6 +13,7 @@ export default function ListPage({ header, footer, records, renderRecord, onEndR
       renderScrollView={(scrollingHeader, scrollViewProps) => (
         <FlatList
           data={records}
+          initialNumToRender={initialRecordCount}
           keyExtractor={(record) => record.id}
           renderItem={({ item }) => <Column className="pb-2.5">{renderRecord(item)}</Column>}
           renderScrollComponent={(listProps) => <KeyboardAwareScrollView {...listProps} {...scrollViewProps} />}

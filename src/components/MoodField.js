@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { getMoodLevel } from "@/entities/MoodLevel";
@@ -7,7 +8,7 @@ import MoodPicker from "./MoodPicker";
 import SectionHeading from "./SectionHeading";
 
 // hint is shown beside the heading until a mood is selected.
-export default function MoodField({ value, onChange, hint, errorMessage }) {
+function MoodField({ value, onChange, hint, errorMessage }) {
   const { t } = useTranslation();
   const level = value === null ? null : getMoodLevel(value);
   return (
@@ -24,3 +25,5 @@ export default function MoodField({ value, onChange, hint, errorMessage }) {
     </View>
   );
 }
+
+export default memo(MoodField);

@@ -21,6 +21,10 @@ export function getMonthStart(date, monthOffset = 0) {
   return dayjs.utc(date).startOf("month").add(monthOffset, "month").format(DATE_FORMAT);
 }
 
+export function getDayOfMonth(date) {
+  return dayjs.utc(date).date();
+}
+
 export function getMonthEnd(date) {
   return dayjs.utc(date).endOf("month").format(DATE_FORMAT);
 }

@@ -16,7 +16,6 @@ const DATE_PATTERNS = {
   dayAndYear: { en: "MMMM D, YYYY", fr: "Do MMMM YYYY", es: "D [de] MMMM [de] YYYY" },
   day: { en: "MMMM D", fr: "Do MMMM", es: "D [de] MMMM" },
   shortDay: { en: "MMM D", fr: "Do MMM", es: "D MMM" },
-  dayNumber: { en: "D", fr: "D", es: "D" },
   monthAndYear: { en: "MMMM YYYY", fr: "MMMM YYYY", es: "MMMM [de] YYYY" },
   shortMonthAndYear: { en: "MMM YYYY", fr: "MMM YYYY", es: "MMM [de] YYYY" },
   shortMonth: { en: "MMM", fr: "MMM", es: "MMM" },

@@ -1,16 +1,14 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import AppText from "@/components/AppText";
 import Page from "@/components/Page";
 import PeriodPager from "@/components/PeriodPager";
 import SegmentedControl from "@/components/SegmentedControl";
 import TitleBanner from "@/components/TitleBanner";
 import { useToday } from "@/context/TodayContext";
 import { getMonthStart, getYearStart } from "@/utils/dates";
-import DayRecords from "./DayRecords";
+import CalendarDetails from "./CalendarDetails";
 import MonthView from "./MonthView";
-import MoodLegend from "./MoodLegend";
 import YearView from "./YearView";
 
 const UNITS = ["month", "year"];
@@ -45,14 +43,7 @@ export default function CalendarScreen({ route }) {
           <YearView yearStart={getYearStart(monthStart)} onSelectMonth={openMonth} />
         )}
       </View>
-      <MoodLegend />
-      {isSelectionVisible ? (
-        <DayRecords date={selectedDate} />
-      ) : (
-        <AppText color="muted" className="text-center">
-          {t(`calendar.hints.${unit}`)}
-        </AppText>
-      )}
+      <CalendarDetails unit={unit} selectedDate={isSelectionVisible ? selectedDate : null} />
     </Page>
   );
 }

@@ -1,15 +1,13 @@
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import AppText from "@/components/AppText";
 import DayButton from "@/components/DayButton";
 import MoodEmoji from "@/components/MoodEmoji";
 import SelectionRing from "@/components/SelectionRing";
 import { getMoodLevel } from "@/entities/MoodLevel";
-import { formatDate } from "@/utils/formats";
+import { getDayOfMonth } from "@/utils/dates";
 
 // A future date stays selectable, because travel west can leave records on it.
 export default function DayCell({ date, mood, isFuture, isSelected, onSelect }) {
-  const { i18n } = useTranslation();
   const emptyDayColor = isFuture ? "outline" : "ink";
   return (
     <DayButton
@@ -22,7 +20,7 @@ export default function DayCell({ date, mood, isFuture, isSelected, onSelect }) 
     >
       {!mood && !isFuture && <View className="absolute h-full w-full rounded-cell border border-dashed border-outline" />}
       <AppText variant={isFuture ? "body" : "bodyStrong"} color={mood ? "night" : emptyDayColor}>
-        {formatDate(date, "dayNumber", i18n.language)}
+        {getDayOfMonth(date)}
       </AppText>
       {Boolean(mood) && <MoodEmoji mood={mood} size="small" />}
       {isSelected && <SelectionRing />}

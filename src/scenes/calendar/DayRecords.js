@@ -5,6 +5,7 @@ import ActionButton from "@/components/ActionButton";
 import AppText from "@/components/AppText";
 import RecordRow from "@/components/RecordRow";
 import Section from "@/components/Section";
+import Spinner from "@/components/Spinner";
 import { useToday } from "@/context/TodayContext";
 import { useDiaryQuery } from "@/hooks/useDiaryQuery";
 import { useOpenEditor } from "@/hooks/useOpenEditor";
@@ -26,7 +27,7 @@ export default function DayRecords({ date }) {
   const today = useToday();
   const openEditor = useOpenEditor();
   const day = useDiaryQuery(["day", date], (repositories) => readDay(repositories, date), { placeholderData: keepPreviousData });
-  if (!day) return null;
+  if (!day) return <Spinner />;
 
   return (
     <Section

@@ -20,11 +20,11 @@ function toFormValues(checkIn) {
 export default function CheckInForm({ source, newValues, listItems }) {
   const { t } = useTranslation();
   const editor = useRecordEditor(source, { schema: checkInSchema, newValues, toFormValues });
-  const labelEntry = useLabelEntry(editor.form, listItems);
+  const { addTypedLabels } = useLabelEntry(editor.form, listItems);
   const { control } = editor.form;
 
   async function saveCheckIn() {
-    if (await labelEntry.addTypedLabels()) await editor.saveRecord();
+    if (await addTypedLabels()) await editor.saveRecord();
   }
 
   return (
@@ -44,7 +44,7 @@ export default function CheckInForm({ source, newValues, listItems }) {
           <MoodField value={field.value} onChange={field.onChange} errorMessage={fieldState.error && t(fieldState.error.message)} />
         )}
       />
-      <OptionalSections form={editor.form} listItems={listItems} labelEntry={labelEntry} />
+      <OptionalSections form={editor.form} listItems={listItems} />
       <DeleteRecordButton editor={editor} />
     </Page>
   );

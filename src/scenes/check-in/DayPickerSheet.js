@@ -11,8 +11,8 @@ import Touchable from "@/components/Touchable";
 import { useSession } from "@/context/SessionContext";
 import { useToday } from "@/context/TodayContext";
 import { getWeekStartsOn } from "@/entities/Settings";
-import { addDays, getMonthStart } from "@/utils/dates";
-import { formatDate, formatDateTitle } from "@/utils/formats";
+import { addDays, getDayOfMonth, getMonthStart } from "@/utils/dates";
+import { formatDateTitle } from "@/utils/formats";
 
 export default function DayPickerSheet({ selectedDate, onSelect, onClose }) {
   const { t, i18n } = useTranslation();
@@ -34,7 +34,7 @@ export default function DayPickerSheet({ selectedDate, onSelect, onClose }) {
         className={`min-h-11 items-center justify-center rounded-cell ${isSelected ? "bg-tide" : unselectedClasses}`}
       >
         <AppText variant={date > today ? "body" : "bodyStrong"} color={isSelected ? "night" : unselectedColor}>
-          {formatDate(date, "dayNumber", i18n.language)}
+          {getDayOfMonth(date)}
         </AppText>
       </Touchable>
     );

@@ -1,4 +1,4 @@
-import { Fragment, useState } from "react";
+import { Fragment, memo, useDeferredValue, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import FormTextField from "@/components/FormTextField";
@@ -13,13 +13,18 @@ import ListItemPicker from "./ListItemPicker";
 import { listVisibleSections } from "./sectionVisibility";
 import SingleChoiceSection from "./SingleChoiceSection";
 import SleepField from "./SleepField";
+import { useLabelEntry } from "./useLabelEntry";
 
+// These fill the first screen, so they are painted before the others render.
+const INITIAL_SECTION_COUNT = 2;
 const MEDICATION_OPTIONS = MEDICATION_ANSWERS.map((value) => ({ value, labelKey: `medication.${value}` }));
 
-export default function OptionalSections({ form, listItems, labelEntry }) {
+function OptionalSections({ form, listItems }) {
   const { t } = useTranslation();
   const { settings } = useSession();
   const [sectionNames] = useState(() => listVisibleSections(form.getValues(), settings.hiddenSections));
+  const renderedCount = useDeferredValue(sectionNames.length, INITIAL_SECTION_COUNT);
+  const labelEntry = useLabelEntry(form, listItems);
   const { control } = form;
 
   function renderPicker(kind) {
@@ -55,5 +60,8 @@ export default function OptionalSections({ form, listItems, labelEntry }) {
     ),
   };
 
-  return sectionNames.map((name) => <Fragment key={name}>{sections[name]}</Fragment>);
+  return sectionNames.slice(0, renderedCount).map((name) => <Fragment key={name}>{sections[name]}</Fragment>);
 }
+
+// The editor re-renders at each stage of a save.
+export default memo(OptionalSections);

@@ -1,4 +1,4 @@
-import { useRef } from "react";
+import { useQueryClient } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 import { useServices } from "@/context/ServicesContext";
 import { countEmotions, MAX_EMOTION_COUNT } from "@/entities/CheckIn";
@@ -13,7 +13,7 @@ export function useLabelEntry(form, listItems) {
   const { t } = useTranslation();
   const { createId } = useServices();
   const listMutation = useDiaryMutation((repositories, writeItem) => writeItem(repositories.listItems));
-  const isWritingRef = useRef(false);
+  const queryClient = useQueryClient();
 
   function setFormValue(name, value) {
     form.setValue(name, value, { shouldDirty: true });
@@ -21,14 +21,14 @@ export function useLabelEntry(form, listItems) {
 
   // Returns whether the write succeeded. A second press during the write is ignored, so it cannot create a duplicate item.
   async function writeListItem(writeItem) {
-    if (isWritingRef.current) return false;
-    isWritingRef.current = true;
-    const isWritten = await listMutation.mutateAsync(writeItem).then(
-      () => true,
-      () => false,
-    );
-    isWritingRef.current = false;
-    return isWritten;
+    if (queryClient.isMutating() > 0) return false;
+    try {
+      await listMutation.mutateAsync(writeItem);
+      return true;
+    } catch {
+      // useDiaryMutation has shown the error.
+      return false;
+    }
   }
 
   function selectItem(kind, id) {

@@ -1,5 +1,5 @@
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
-import EditorStatus from "@/components/EditorStatus";
 import FormTextField from "@/components/FormTextField";
 import { MAX_ITEM_COUNT } from "@/entities/GratitudeEntry";
 import { listIntegers } from "@/utils/numbers";
@@ -8,16 +8,15 @@ import PromptPanel from "./PromptPanel";
 // The first field shows the error of an empty entry, which text in any field resolves.
 const ITEM_RULES = { deps: ["items.0"] };
 
-export default function GratitudeFields({ editor }) {
+function GratitudeFields({ form, canShuffle }) {
   const { t } = useTranslation();
   return (
     <>
-      <EditorStatus editor={editor} />
-      <PromptPanel form={editor.form} canShuffle={!editor.isStored} />
+      <PromptPanel form={form} canShuffle={canShuffle} />
       {listIntegers(0, MAX_ITEM_COUNT - 1).map((index) => (
         <FormTextField
           key={index}
-          control={editor.form.control}
+          control={form.control}
           name={`items.${index}`}
           rules={ITEM_RULES}
           size="short"
@@ -28,3 +27,6 @@ export default function GratitudeFields({ editor }) {
     </>
   );
 }
+
+// The screen re-renders with each page of past entries.
+export default memo(GratitudeFields);

@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import ActionButton from "@/components/ActionButton";
 import DeleteRecordButton from "@/components/DeleteRecordButton";
+import EditorStatus from "@/components/EditorStatus";
 import Page from "@/components/Page";
 import TitleBanner from "@/components/TitleBanner";
 import { useFormatRecordDate } from "@/hooks/useFormatRecordDate";
@@ -16,7 +17,8 @@ export default function GratitudeForm({ source }) {
       header={<TitleBanner title={t("gratitude.editorTitle")} subtitle={formatRecordDate(editor.form.getValues("date"))} />}
       footer={<ActionButton label={t("common.save")} onPress={editor.saveRecord} />}
     >
-      <GratitudeFields editor={editor} />
+      <EditorStatus editor={editor} />
+      <GratitudeFields form={editor.form} canShuffle={!editor.isStored} />
       <DeleteRecordButton editor={editor} />
     </Page>
   );

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import ActionButton from "@/components/ActionButton";
 import AppText from "@/components/AppText";
+import EditorStatus from "@/components/EditorStatus";
 import ListPage from "@/components/ListPage";
 import SectionHeading from "@/components/SectionHeading";
 import Spinner from "@/components/Spinner";
@@ -32,11 +33,13 @@ export default function NewGratitudePage({ entryId, pastEntries, hasSavedEntry, 
         )
       }
       records={records}
+      initialRecordCount={3}
       renderRecord={(entry) => <GratitudeRow entry={entry} />}
       onEndReached={loadNextPage}
       listFooter={!records && <Spinner />}
     >
-      <GratitudeFields editor={editor} />
+      <EditorStatus editor={editor} />
+      <GratitudeFields form={editor.form} canShuffle />
       <View className="gap-1 pt-2">
         <SectionHeading title={t("gratitude.pastEntries")} />
         {records?.length === 0 && <AppText color="muted">{t("gratitude.emptyMessage")}</AppText>}

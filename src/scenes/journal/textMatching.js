@@ -1,24 +1,22 @@
-const APOSTROPHE_PATTERN = /[‘’ʼ`´]/g;
-// Combining accents and emoji variation selectors.
-const MARK_PATTERN = /[\u0300-\u036f\ufe0e\ufe0f]/g;
-// Skips single spaces, which need no replacement.
-const WHITESPACE_PATTERN = /\s{2,}|[^\S ]/g;
-// Letters that Unicode normalisation does not decompose.
-const LETTER_REPLACEMENTS = { œ: "oe", æ: "ae", ß: "ss", ø: "o", ł: "l", đ: "d", ς: "σ" };
-const LETTER_PATTERN = new RegExp(`[${Object.keys(LETTER_REPLACEMENTS).join("")}]`, "g");
+// Characters that Unicode normalisation does not decompose.
+const REPLACEMENTS = { "‘": "'", "’": "'", ʼ: "'", "`": "'", "´": "'", œ: "oe", æ: "ae", ß: "ss", ø: "o", ł: "l", đ: "d", ς: "σ", ﬁ: "fi", ﬂ: "fl" };
+// Also matches combining accents and emoji variation selectors, which are removed.
+const FOLDED_CHARACTER_PATTERN = new RegExp(`[\\u0300-\\u036f\\ufe0e\\ufe0f${Object.keys(REPLACEMENTS).join("")}]`, "g");
+const WHITESPACE_PATTERN = /\s+/g;
 
 const PREFIX_MAX_LENGTH = 30;
 const SUFFIX_MAX_LENGTH = 55;
 
+function foldCharacters(text) {
+  return text
+    .normalize("NFD")
+    .toLowerCase()
+    .replace(FOLDED_CHARACTER_PATTERN, (character) => REPLACEMENTS[character] ?? "");
+}
+
 // Removes the differences that a search ignores: case, accents, ligatures, apostrophe style and repeated whitespace.
 export function foldText(text) {
-  return text
-    .replace(APOSTROPHE_PATTERN, "'")
-    .normalize("NFKD")
-    .toLowerCase()
-    .replace(MARK_PATTERN, "")
-    .replace(LETTER_PATTERN, (letter) => LETTER_REPLACEMENTS[letter])
-    .replace(WHITESPACE_PATTERN, " ");
+  return foldCharacters(text).replace(WHITESPACE_PATTERN, " ");
 }
 
 export function foldQuery(query) {
@@ -60,6 +58,8 @@ function createSuffix(text, startIndex) {
 
 // Returns the first match of foldedQuery as it is written in text, with the words around it, or null without a match.
 export function findExcerpt(text, foldedQuery) {
+  // Most texts lack the first word, and checking for it skips the slower whitespace pass.
+  if (!foldCharacters(text).includes(foldedQuery.split(" ")[0])) return null;
   const foldedIndex = foldText(text).indexOf(foldedQuery);
   if (foldedIndex === -1) return null;
   const startIndex = findSourceIndex(text, foldedIndex);

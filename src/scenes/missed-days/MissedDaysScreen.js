@@ -26,6 +26,7 @@ export default function MissedDaysScreen() {
     <ListPage
       header={<TitleBanner title={t("titles.missedDays")} subtitle={hasMissedDays && t("missedDays.count", { count: missedDays.length })} />}
       records={missedDays.map((date) => ({ id: date }))}
+      initialRecordCount={4}
       renderRecord={({ id: date }) => <MissedDayPanel date={date} quickFill={quickFill} />}
     >
       {hasMissedDays ? (
