@@ -1,6 +1,6 @@
 import { findPatterns } from "@/utils/statistics/patterns";
 import { createRandom } from "../../dev/demo/random";
-import { SIMULATED_TRIGGERS, simulateDays } from "./support/simulatedDiary";
+import { SIMULATED_TRIGGERS, simulateDays } from "../fixtures/simulatedDiary";
 
 const SEED = 2027;
 const DIARY_COUNT = 1_000;
