@@ -1,5 +1,6 @@
-import * as fc from "fast-check";
+import { assert, property, string } from "fast-check";
 import { findExcerpt, foldQuery } from "@/scenes/journal/textMatching";
+import { PROPERTY_OPTIONS } from "../fixtures/propertyOptions";
 
 function findMatch(text, query) {
   return findExcerpt(text, foldQuery(query))?.match ?? null;
@@ -42,7 +43,8 @@ test("an excerpt never splits a surrogate pair", () => {
 });
 
 test("the match is located after any Unicode text", () => {
-  fc.assert(
-    fc.property(fc.string({ unit: "grapheme", maxLength: 200 }), (text) => findMatch(`${text} Lighthouse ${text}`, "lighthouse") === "Lighthouse"),
-  );
+  const locatesMatch = property(string({ unit: "grapheme", maxLength: 200 }), (text) => {
+    expect(findMatch(`${text} Lighthouse ${text}`, "lighthouse")).toBe("Lighthouse");
+  });
+  assert(locatesMatch, PROPERTY_OPTIONS);
 });
