@@ -11,6 +11,7 @@ module.exports = {
   backgroundColor: COLORS.night,
   android: {
     package: "app.marea.diary",
+    versionCode: 1,
     adaptiveIcon: { foregroundImage: "./assets/logo.png", monochromeImage: "./assets/logo.png", backgroundColor: COLORS.banner },
     allowBackup: false,
     blockedPermissions: [
@@ -20,7 +21,7 @@ module.exports = {
       "android.permission.WRITE_EXTERNAL_STORAGE",
     ],
   },
-  ios: { bundleIdentifier: "app.marea.diary", supportsTablet: true },
+  ios: { bundleIdentifier: "app.marea.diary", buildNumber: "1", supportsTablet: true },
   plugins: [
     ["expo-splash-screen", { image: "./assets/logo.png", imageWidth: 220, backgroundColor: COLORS.night }],
     ["react-native-localize", { locales: ["en", "fr", "es"] }],
