@@ -1,13 +1,12 @@
+import WindowRoot from "@/components/WindowRoot";
 import "./global.css";
 import { SourceSans3_400Regular } from "@expo-google-fonts/source-sans-3/400Regular";
 import { SourceSans3_600SemiBold } from "@expo-google-fonts/source-sans-3/600SemiBold";
 import { SourceSans3_700Bold } from "@expo-google-fonts/source-sans-3/700Bold";
 import { useFonts } from "expo-font";
 import { StatusBar } from "expo-status-bar";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { SafeAreaProvider } from "react-native-safe-area-context";
-import PrivacyCover from "@/components/PrivacyCover";
 import { PendingRouteProvider } from "@/context/PendingRouteContext";
 import { ServicesProvider } from "@/context/ServicesContext";
 import { SessionProvider } from "@/context/SessionContext";
@@ -20,7 +19,7 @@ export default function App({ services }) {
   if (!areFontsLoaded && !fontError) return null;
 
   return (
-    <GestureHandlerRootView>
+    <WindowRoot>
       <SafeAreaProvider>
         <KeyboardProvider>
           <ServicesProvider services={services}>
@@ -33,9 +32,8 @@ export default function App({ services }) {
             </SessionProvider>
           </ServicesProvider>
           <StatusBar style="light" />
-          <PrivacyCover />
         </KeyboardProvider>
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </WindowRoot>
   );
 }

@@ -14,13 +14,21 @@ const VARIANTS = {
 };
 
 // accessibleLabel replaces label for screen readers when the visible text needs its context.
-export default function ActionButton({ label, accessibleLabel = label, variant = "primary", icon: Icon, isDisabled, onPress, className = "" }) {
+export default function ActionButton({
+  label,
+  accessibleLabel = label,
+  variant = "primary",
+  icon: Icon,
+  isDisabled,
+  className = "",
+  ...touchableProps
+}) {
   const { classes, color, textVariant } = VARIANTS[variant];
   return (
     <Touchable
       label={accessibleLabel}
       isDisabled={isDisabled}
-      onPress={onPress}
+      {...touchableProps}
       className={`min-w-11 max-w-full flex-row items-center justify-center gap-2 rounded-card ${classes} ${isDisabled ? "opacity-50" : ""} ${className}`}
     >
       {Icon && <Icon size={20} color={COLORS[color]} />}

@@ -1,16 +1,10 @@
-import { useTranslation } from "react-i18next";
-import ActionButton from "./ActionButton";
-import AppText from "./AppText";
+import ConfirmActions from "./ConfirmActions";
 import Sheet from "./Sheet";
 
-// Confirms a destructive action.
-export default function ConfirmSheet({ title, message, confirmLabel, cancelLabel, onConfirm, onCancel }) {
-  const { t } = useTranslation();
+export default function ConfirmSheet({ title, ...actionProps }) {
   return (
-    <Sheet title={title} onClose={onCancel}>
-      <AppText color="muted">{message}</AppText>
-      <ActionButton variant="danger" label={confirmLabel} onPress={onConfirm} />
-      <ActionButton label={cancelLabel ?? t("common.cancel")} onPress={onCancel} />
+    <Sheet title={title} onClose={actionProps.onCancel}>
+      <ConfirmActions {...actionProps} />
     </Sheet>
   );
 }

@@ -2,7 +2,8 @@ import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { TEXT_MAX_LENGTH } from "@/entities/fields";
-import { countCharacters } from "@/utils/text";
+import { showErrorMessage } from "@/utils/messages";
+import { countCharacters, isWithinLength } from "@/utils/text";
 import AppText from "./AppText";
 import TextField from "./TextField";
 
@@ -20,9 +21,16 @@ export default function FormTextField({ control, name, rules, maxLength = TEXT_M
   const isTooLong = characterCount > maxLength;
   const errorKey = isTooLong ? "validation.tooLong" : fieldState.error?.message;
 
+  // After a long paste, the counter is below the visible area.
+  function handleChangeText(text) {
+    onChange(text);
+    if (!isTooLong && !isWithinLength(text, maxLength))
+      showErrorMessage(t("validation.overLimit", { characterCount: countCharacters(text), maxLength }));
+  }
+
   return (
     <View className="gap-1">
-      <TextField ref={ref} value={value} onChangeText={onChange} errorMessage={errorKey && t(errorKey)} {...fieldProps} />
+      <TextField ref={ref} value={value} onChangeText={handleChangeText} errorMessage={errorKey && t(errorKey)} {...fieldProps} />
       {isCounterVisible && (
         <AppText variant="caption" color={isTooLong ? "danger" : "muted"} className="text-right">
           {t("common.characterCount", { characterCount, maxLength })}

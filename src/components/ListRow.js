@@ -1,5 +1,6 @@
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { View } from "react-native";
+import { joinAccessibleName } from "@/utils/text";
 import { COLORS } from "@/utils/tokens";
 import AppText from "./AppText";
 import IconBadge from "./IconBadge";
@@ -8,7 +9,7 @@ import Touchable from "./Touchable";
 
 // badge replaces the icon with any element. styledExcerpt is excerpt as nested text elements.
 export default function ListRow({ icon, badge = <IconBadge icon={icon} />, title, subtitle, excerpt, styledExcerpt = excerpt, onPress }) {
-  const label = [title, subtitle, excerpt].filter(Boolean).join(", ");
+  const label = joinAccessibleName([title, subtitle, excerpt]);
   return (
     <Touchable label={label} onPress={onPress} className={`${PANEL_CLASSES} min-h-16 flex-row items-center gap-2.5 px-3.5 py-2.5`}>
       {badge}

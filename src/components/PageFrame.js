@@ -9,6 +9,8 @@ import Column from "./Column";
 
 // With large text a pinned header would leave no room for the content, so past this fraction of the window it scrolls.
 const MAX_PINNED_HEADER_FRACTION = 0.25;
+// A phone in landscape has no room for both a pinned header and the keyboard.
+const MIN_PINNED_WINDOW_HEIGHT = 480;
 const FADE_HEIGHT = 20;
 const FADE_COLORS = [applyOpacity(COLORS.night, 0), COLORS.night];
 
@@ -17,11 +19,12 @@ const FADE_COLORS = [applyOpacity(COLORS.night, 0), COLORS.night];
 export default function PageFrame({ header, footer, renderScrollView }) {
   const insets = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
-  const [isHeaderPinned, setIsHeaderPinned] = useState(true);
+  const [isHeaderTall, setIsHeaderTall] = useState(false);
   const [footerHeight, setFooterHeight] = useState(0);
+  const isHeaderPinned = !isHeaderTall && windowHeight >= MIN_PINNED_WINDOW_HEIGHT;
 
   function handleHeaderLayout({ nativeEvent }) {
-    if (nativeEvent.layout.height > windowHeight * MAX_PINNED_HEADER_FRACTION) setIsHeaderPinned(false);
+    if (nativeEvent.layout.height > windowHeight * MAX_PINNED_HEADER_FRACTION) setIsHeaderTall(true);
   }
 
   return (

@@ -16,11 +16,22 @@ export default function PeriodPager({ unit, periodStart, maxDate, onChange }) {
   const nextStart = getMonthStart(periodStart, monthCount);
   return (
     <View className="-mx-2 flex-row items-center">
-      <IconButton icon={ChevronLeft} label={t(`dates.previous.${unit}`)} onPress={() => onChange(getMonthStart(periodStart, -monthCount))} />
+      <IconButton
+        isRepeatable
+        icon={ChevronLeft}
+        label={t(`dates.previous.${unit}`)}
+        onPress={() => onChange(getMonthStart(periodStart, -monthCount))}
+      />
       <AppText variant="heading" role="heading" aria-level={2} aria-live="polite" className="flex-1 text-center">
         {formatDateTitle(periodStart, patternName, i18n.language)}
       </AppText>
-      <IconButton icon={ChevronRight} label={t(`dates.next.${unit}`)} isDisabled={nextStart > maxDate} onPress={() => onChange(nextStart)} />
+      <IconButton
+        isRepeatable
+        icon={ChevronRight}
+        label={t(`dates.next.${unit}`)}
+        isDisabled={nextStart > maxDate}
+        onPress={() => onChange(nextStart)}
+      />
     </View>
   );
 }

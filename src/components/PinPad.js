@@ -1,6 +1,7 @@
+import { useFocusEffect } from "@react-navigation/native";
 import ArrowRight from "lucide-react-native/icons/arrow-right";
 import Delete from "lucide-react-native/icons/delete";
-import { useState } from "react";
+import { useCallback, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { TextInput, useWindowDimensions, View } from "react-native";
 import { PIN_MAX_LENGTH, pinSchema } from "@/entities/Pin";
@@ -17,10 +18,18 @@ const DIGIT_ROWS = ["123", "456", "789"];
 export default function PinPad({ title, statusMessage, errorMessage, isDisabled = false, onSubmit }) {
   const { t } = useTranslation();
   const isCompact = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  const inputRef = useRef(null);
   const [pin, setPin] = useState("");
   const [hasInvalidLength, setHasInvalidLength] = useState(false);
   const keyClasses = `w-[76px] items-center justify-center rounded-full ${isCompact ? "min-h-[52px]" : "min-h-[76px]"}`;
   const visibleError = hasInvalidLength ? t("pin.invalidLength") : pin === "" && errorMessage;
+
+  // The input loses focus while it is disabled or another screen is on top.
+  useFocusEffect(
+    useCallback(() => {
+      if (!isDisabled) inputRef.current.focus();
+    }, [isDisabled]),
+  );
 
   function changePin(input) {
     const digits = input.replace(/\D/g, "");
@@ -39,7 +48,14 @@ export default function PinPad({ title, statusMessage, errorMessage, isDisabled 
 
   function renderDigitKey(digit) {
     return (
-      <Touchable key={digit} label={digit} isDisabled={isDisabled} onPress={() => changePin(pin + digit)} className={`${keyClasses} bg-raised`}>
+      <Touchable
+        key={digit}
+        label={digit}
+        isRepeatable
+        isDisabled={isDisabled}
+        onPress={() => changePin(pin + digit)}
+        className={`${keyClasses} bg-raised`}
+      >
         <AppText variant="title">{digit}</AppText>
       </Touchable>
     );
@@ -54,12 +70,12 @@ export default function PinPad({ title, statusMessage, errorMessage, isDisabled 
         <PinDots digitCount={pin.length} />
         {/* Receives hardware-keyboard input. */}
         <TextInput
+          ref={inputRef}
           aria-label={t("pin.field")}
           value={pin}
           onChangeText={changePin}
           onSubmitEditing={submitPin}
           readOnly={isDisabled}
-          autoFocus
           secureTextEntry
           inputMode="none"
           blurOnSubmit={false}
@@ -82,7 +98,13 @@ export default function PinPad({ title, statusMessage, errorMessage, isDisabled 
           </View>
         ))}
         <View className="flex-row gap-6">
-          <Touchable label={t("pin.deleteDigit")} isDisabled={isDisabled} onPress={() => changePin(pin.slice(0, -1))} className={keyClasses}>
+          <Touchable
+            label={t("pin.deleteDigit")}
+            isRepeatable
+            isDisabled={isDisabled}
+            onPress={() => changePin(pin.slice(0, -1))}
+            className={keyClasses}
+          >
             <Delete size={28} color={COLORS.ink} />
           </Touchable>
           {renderDigitKey("0")}

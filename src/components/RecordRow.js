@@ -1,5 +1,6 @@
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import { useTranslation } from "react-i18next";
+import { isUnreadable } from "@/utils/records";
 import { createExcerpt } from "@/utils/text";
 import IconBadge from "./IconBadge";
 import ListRow from "./ListRow";
@@ -7,6 +8,6 @@ import ListRow from "./ListRow";
 // The row of a stored record. An unreadable record still opens its editor, which offers Delete.
 export default function RecordRow({ record, title, ...rowProps }) {
   const { t } = useTranslation();
-  if (record.unreadableFields.length === 0) return <ListRow {...rowProps} title={createExcerpt(title)} />;
+  if (!isUnreadable(record)) return <ListRow {...rowProps} title={createExcerpt(title)} />;
   return <ListRow {...rowProps} badge={<IconBadge icon={TriangleAlert} color="danger" />} title={t("editor.unreadable")} />;
 }

@@ -1,12 +1,11 @@
 import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
 import { useTranslation } from "react-i18next";
 import { Modal, View } from "react-native";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import AppText from "./AppText";
 import Column from "./Column";
-import PrivacyCover from "./PrivacyCover";
 import Touchable from "./Touchable";
+import WindowRoot from "./WindowRoot";
 
 const BACKDROP_MIN_HEIGHT = 48;
 
@@ -19,7 +18,7 @@ function SheetHandle() {
   return <View className="my-3 h-1 w-10 self-center rounded-full bg-outline" />;
 }
 
-// Open while mounted. Modal confines screen-reader focus and handles Android's Back; it is a separate native window, so it needs its own PrivacyCover.
+// Open while mounted. Modal confines screen-reader focus and handles Android's Back.
 export default function Sheet({ title, onClose, children }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
@@ -32,7 +31,7 @@ export default function Sheet({ title, onClose, children }) {
       aria-label={title}
       onRequestClose={onClose}
     >
-      <GestureHandlerRootView>
+      <WindowRoot>
         <Touchable label={t("common.close")} onPress={onClose} className="flex-1 bg-night/80" />
         <BottomSheet
           accessible={false}
@@ -54,8 +53,7 @@ export default function Sheet({ title, onClose, children }) {
             </Column>
           </BottomSheetScrollView>
         </BottomSheet>
-        <PrivacyCover />
-      </GestureHandlerRootView>
+      </WindowRoot>
     </Modal>
   );
 }

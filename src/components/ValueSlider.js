@@ -3,42 +3,30 @@ import { useState } from "react";
 import { View } from "react-native";
 import Svg, { Circle, Line } from "react-native-svg";
 import { COLORS } from "@/utils/tokens";
+import { useAdjustableProps } from "./useAdjustableProps";
+import { useScrollSafeChange } from "./useScrollSafeChange";
 
 const HEIGHT = 44;
 const THUMB_RADIUS = 13;
+// The row direction stretches the native Android view, whose own height is too small for a thumb.
+const SLIDER_STYLE = { height: HEIGHT, flexDirection: "row" };
 const TRACK_PROPS = { x1: 3, y1: HEIGHT / 2, y2: HEIGHT / 2, strokeWidth: 6, strokeLinecap: "round" };
-const ACCESSIBILITY_ACTIONS = [{ name: "increment" }, { name: "decrement" }];
-const STEP_DIRECTIONS = { increment: 1, ArrowRight: 1, ArrowUp: 1, decrement: -1, ArrowLeft: -1, ArrowDown: -1 };
 
 // value is null or 0 to max. The native slider cannot represent null, so it is transparent and only handles touch; the SVG draws the state.
 export default function ValueSlider({ label, value, valueText, max, step, color, onChange }) {
   const [width, setWidth] = useState(0);
   const thumbX = THUMB_RADIUS + ((value ?? 0) / max) * (width - 2 * THUMB_RADIUS);
-
-  function adjustValue(direction) {
-    onChange(value === null ? 0 : Math.min(max, Math.max(0, value + direction * step)));
-  }
-
-  function handleKeyDown(event) {
-    if (!(event.key in STEP_DIRECTIONS)) return;
-    event.preventDefault();
-    adjustValue(STEP_DIRECTIONS[event.key]);
-  }
+  const { handleChange, touchProps } = useScrollSafeChange(value, onChange);
+  // The first adjustment of an unanswered slider selects 0.
+  const adjustableProps = useAdjustableProps({ value: value ?? 0, max, step, valueText, onChange: value === null ? () => onChange(0) : onChange });
 
   return (
     <View
       accessible
       tabIndex={0}
-      role="slider"
       aria-label={label}
-      aria-valuemin={0}
-      aria-valuemax={max}
-      // The native accessibility value must be an integer.
-      aria-valuenow={Math.round(value ?? 0)}
-      aria-valuetext={valueText}
-      accessibilityActions={ACCESSIBILITY_ACTIONS}
-      onAccessibilityAction={(event) => adjustValue(STEP_DIRECTIONS[event.nativeEvent.actionName])}
-      onKeyDown={handleKeyDown}
+      {...adjustableProps}
+      {...touchProps}
       onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
     >
       <Svg width="100%" height={HEIGHT}>
@@ -55,13 +43,14 @@ export default function ValueSlider({ label, value, valueText, max, step, color,
       </Svg>
       <View aria-hidden className="absolute h-full w-full justify-center">
         <Slider
+          style={SLIDER_STYLE}
           value={value ?? 0}
           maximumValue={max}
           step={step}
           tapToSeek
           // A touch at 0 fires onSlidingComplete only.
-          onValueChange={onChange}
-          onSlidingComplete={onChange}
+          onValueChange={handleChange}
+          onSlidingComplete={handleChange}
           minimumTrackTintColor="transparent"
           maximumTrackTintColor="transparent"
           thumbTintColor="transparent"

@@ -45,11 +45,16 @@ export function SessionProvider({ children }) {
 
   async function unlockSession(pin) {
     await access.unlockDiary(pin);
-    setState((current) => ({ ...current, status: "unlocked" }));
+    setState((current) => ({ ...current, status: "unlocked", hasPinChangeFailed: false }));
   }
 
   async function createDiary(options) {
     setState({ status: "unlocked", settings: await access.createDiary(options) });
+  }
+
+  // Lock shows this, because a PIN change can fail in the background and the user would then try the new PIN.
+  function setPinChangeFailed(hasPinChangeFailed) {
+    setState((current) => ({ ...current, hasPinChangeFailed }));
   }
 
   // getChanges receives the stored settings, so two quick updates cannot overwrite each other.
@@ -61,7 +66,11 @@ export function SessionProvider({ children }) {
 
   useAutoLock(lockSession);
 
-  return <SessionContext value={{ ...state, reloadSession, lockSession, unlockSession, createDiary, updateSettings }}>{children}</SessionContext>;
+  return (
+    <SessionContext value={{ ...state, reloadSession, lockSession, unlockSession, createDiary, setPinChangeFailed, updateSettings }}>
+      {children}
+    </SessionContext>
+  );
 }
 
 export function useSession() {

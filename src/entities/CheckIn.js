@@ -1,7 +1,8 @@
 import * as z from "zod/mini";
-import { anxietySchema, createIntegerSchema, createTextSchema, dateSchema, labelSchema, moodSchema } from "./fields";
+import { anxietySchema, createIntegerSchema, createTextSchema, dateSchema, HIGH_ANXIETY_THRESHOLD, labelSchema, moodSchema } from "./fields";
 import { EMOTION_KEYS } from "./MoodLevel";
 
+const LOW_MOOD_THRESHOLD = 2;
 export const MAX_EMOTION_COUNT = 5;
 export const COPING_RATING_MAX = 5;
 export const SLEEP_HOURS_MAX = 16;
@@ -59,5 +60,5 @@ export function createCheckIn(values) {
 }
 
 export function indicatesDistress({ mood, anxiety }) {
-  return mood <= 2 || anxiety >= 8;
+  return mood <= LOW_MOOD_THRESHOLD || anxiety >= HIGH_ANXIETY_THRESHOLD;
 }

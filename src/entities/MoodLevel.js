@@ -19,3 +19,9 @@ export const EMOTION_KEYS = [...new Set(MOOD_LEVELS.flatMap((level) => level.emo
 export function getMoodLevel(mood) {
   return MOOD_LEVELS[Math.round(mood) - 1];
 }
+
+// Selected emotions stay visible when the mood changes.
+export function listVisibleEmotionKeys({ mood, emotions }) {
+  const offeredKeys = mood === null ? [] : getMoodLevel(mood).emotionKeys;
+  return [...new Set([...offeredKeys, ...emotions])];
+}

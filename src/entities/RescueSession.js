@@ -2,7 +2,7 @@ import * as z from "zod/mini";
 import { getLocalDate } from "@/utils/dates";
 import { anxietySchema, createIntegerSchema, dateSchema, moodSchema } from "./fields";
 
-export const RESCUE_KINDS = ["breathing", "grounding"];
+const RESCUE_KINDS = ["breathing", "grounding"];
 export const MIN_CYCLE_COUNT = 1;
 export const DEFAULT_CYCLE_COUNT = 4;
 export const MAX_CYCLE_COUNT = 8;

@@ -6,6 +6,7 @@ import { isWithinLength, normalizeLabel } from "@/utils/text";
 export const TEXT_MAX_LENGTH = 5_000;
 export const LABEL_MAX_LENGTH = 40;
 export const ANXIETY_MAX = 10;
+export const HIGH_ANXIETY_THRESHOLD = 8;
 
 export function createTextSchema(maxLength = TEXT_MAX_LENGTH) {
   return z.string().check(z.refine((text) => isWithinLength(text, maxLength), "validation.tooLong"));

@@ -10,11 +10,12 @@ import { createThrottledWriter } from "@/utils/throttledWriter";
 const DRAFT_INTERVAL_MS = 1_800;
 
 // Stores the form's values as a draft while they change, when the app leaves the foreground and when the editor unmounts.
-export function useDraftWriter(form, { repositoryName, id, draft }) {
+export function useDraftWriter(form, { repositoryName, id, draft }, isPrefilled) {
   const { t } = useTranslation();
   const { drafts } = useServices().repositories;
   const queryClient = useQueryClient();
 
+  const [hasDraft, setHasDraft] = useState(draft !== null);
   const [draftWriter] = useState(() =>
     createThrottledWriter({
       intervalMs: DRAFT_INTERVAL_MS,
@@ -34,7 +35,14 @@ export function useDraftWriter(form, { repositoryName, id, draft }) {
     };
   }, [form, draftWriter, queryClient]);
 
-  useAppStateChange(draftWriter.flushWrite);
+  useAppStateChange(() => {
+    // A prefilled answer leaves the form clean, so it has no scheduled write.
+    if (isPrefilled) {
+      draftWriter.scheduleWrite({ isDirty: true });
+      setHasDraft(true);
+    }
+    draftWriter.flushWrite();
+  });
 
-  return draftWriter;
+  return { draftWriter, hasDraft };
 }

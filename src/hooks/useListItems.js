@@ -1,11 +1,12 @@
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
+import { isUnreadable } from "@/utils/records";
 import { useDiaryQuery } from "./useDiaryQuery";
 
 function groupItemsByKind(items, t) {
   const itemsByKind = { symptom: [], trigger: [], strategy: [] };
   for (const item of items) {
-    const labelKey = item.unreadableFields.length > 0 ? "editor.unreadable" : item.labelKey;
+    const labelKey = isUnreadable(item) ? "editor.unreadable" : item.labelKey;
     itemsByKind[item.kind].push({ ...item, label: labelKey ? t(labelKey) : item.label });
   }
   return itemsByKind;

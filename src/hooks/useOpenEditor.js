@@ -17,7 +17,7 @@ export function useOpenEditor() {
   const { createId } = useServices();
 
   return function openEditor(repositoryName, params) {
-    // The second press of a double tap arrives after this screen has lost focus.
+    // A screen stays pressable while the editor slides over it.
     if (navigation.isFocused()) navigation.push(EDITOR_ROUTE_NAMES[repositoryName], { id: createId(), ...params });
   };
 }

@@ -10,7 +10,8 @@ import { SCREENS_BY_STATUS } from "./screens";
 
 const Stack = createStackNavigator();
 const THEME = { ...DarkTheme, colors: { ...DarkTheme.colors, background: COLORS.night } };
-const SCREEN_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
+// The default swipe-back area of 50 points would cover the thumb of a slider at 0.
+const SCREEN_OPTIONS = { headerShown: false, cardStyle: { flex: 1 }, gestureResponseDistance: 24 };
 
 function renderScreenLayout({ children }) {
   return <ScreenErrorBoundary>{children}</ScreenErrorBoundary>;

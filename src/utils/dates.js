@@ -34,7 +34,7 @@ export function getYearStart(date) {
 }
 
 // weekStartsOn is 0 (Sunday) to 6 (Saturday). Returns 0 for the first day of the week.
-export function getIndexInWeek(date, weekStartsOn) {
+function getIndexInWeek(date, weekStartsOn) {
   return (dayjs.utc(date).day() - weekStartsOn + DAYS_PER_WEEK) % DAYS_PER_WEEK;
 }
 

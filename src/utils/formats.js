@@ -27,13 +27,13 @@ const TIME_PATTERNS = { en: "h:mm A", fr: "HH:mm", es: "H:mm" };
 const DECIMAL_SEPARATORS = { en: ".", fr: ",", es: "," };
 
 // patternName is a key of DATE_PATTERNS.
-export function formatDate(date, patternName, language) {
+export function formatCalendarDate(date, patternName, language) {
   return dayjs.utc(date).locale(language).format(DATE_PATTERNS[patternName][language]);
 }
 
 // French and Spanish day and month names are lower case, except at the start of a line.
 export function formatDateTitle(date, patternName, language) {
-  return capitalizeText(formatDate(date, patternName, language));
+  return capitalizeText(formatCalendarDate(date, patternName, language));
 }
 
 export function formatTime(timestamp, language) {

@@ -15,8 +15,11 @@ export function isBlank(text) {
   return text.trim() === "";
 }
 
+// Invisible characters of pasted text. The zero-width joiner is kept, as emoji need it.
+const ZERO_WIDTH_PATTERN = /[\u200B\u200E\u200F\u2060]/g;
+
 export function normalizeLabel(label) {
-  return label.normalize("NFC").trim().replace(/\s+/g, " ");
+  return label.normalize("NFC").replace(ZERO_WIDTH_PATTERN, "").trim().replace(/\s+/g, " ");
 }
 
 // Phone keyboards type either apostrophe, so the comparison key has only one.
@@ -45,4 +48,9 @@ export function createExcerpt(text) {
 // Skips falsy details.
 export function joinDetails(details) {
   return details.filter(Boolean).join(" · ");
+}
+
+// Skips falsy parts.
+export function joinAccessibleName(parts) {
+  return parts.filter(Boolean).join(", ");
 }

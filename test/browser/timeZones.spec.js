@@ -14,6 +14,7 @@ for (const [timezoneId, utcOffset] of Object.entries({ "Pacific/Kiritimati": "+1
       await app.launchUnlockedDiary({}, { time: `2027-03-18T00:30:00${utcOffset}` });
       await saveCheckIn(app);
       await page.clock.setSystemTime(`2027-03-18T23:30:00${utcOffset}`);
+      await app.runInBackground(0);
       await saveCheckIn(app);
       expect(await database.listRecords("checkIns")).toMatchObject([{ date: "2027-03-18" }, { date: "2027-03-18" }]);
     });

@@ -1,6 +1,7 @@
 import { screen } from "@testing-library/react-native";
+import { failStatementAt } from "../fakes/inMemoryDatabase";
 import { TEST_PIN } from "../fakes/testServices";
-import { pressButton, pressHardwareBack, renderUnlockedApp } from "./renderApp";
+import { pressButton, pressHardwareBack, renderUnlockedApp, runInBackground } from "./renderApp";
 
 jest.useFakeTimers();
 
@@ -31,4 +32,14 @@ test("Android's Back does not leave a running PIN change", async () => {
   await screen.findByRole("progressbar", { name: "Changing your PIN" });
   await pressHardwareBack();
   expect(screen.getByRole("progressbar", { name: "Changing your PIN" })).toBeOnTheScreen();
+});
+
+test("Lock says that the PIN is unchanged after a failed change", async () => {
+  const { sqlite } = await openPinChange();
+  await enterPin("Enter your current PIN", TEST_PIN);
+  await enterPin("Choose a new PIN", "9999");
+  failStatementAt(sqlite, 0);
+  await enterPin("Enter it once more", "9999");
+  await runInBackground(60_000);
+  expect(screen.getByText("Your PIN was not changed. Use your old one.")).toBeOnTheScreen();
 });

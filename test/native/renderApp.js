@@ -30,13 +30,23 @@ export async function setAppState(appState) {
   await advanceTime(0);
 }
 
+export async function unlockApp() {
+  fireEvent.changeText(await screen.findByLabelText("PIN"), TEST_PIN);
+  await pressButton("Confirm");
+  await screen.findByRole("button", { name: "Lock now" });
+}
+
+export async function runInBackground(durationMs) {
+  await setAppState("background");
+  await advanceTime(durationMs);
+  await setAppState("active");
+}
+
 // prepareDiary(services) runs before the first render. Returns the services.
 export async function renderUnlockedApp(prepareDiary) {
   const services = await createUnlockedServices();
   await prepareDiary?.(services);
   render(<App services={services} />);
-  fireEvent.changeText(await screen.findByLabelText("PIN"), TEST_PIN);
-  await pressButton("Confirm");
-  await screen.findByRole("button", { name: "Lock now" });
+  await unlockApp();
   return services;
 }

@@ -8,6 +8,7 @@ const ITEMS = [
 
 test.each([
   [" \t", "validation.labelRequired"],
+  ["\u200B", "validation.labelRequired"],
   ["a".repeat(41), "validation.labelTooLong"],
   ["école", "validation.labelDuplicate"],
   [" E\u0301COLE\u00A0", "validation.labelDuplicate"],

@@ -10,7 +10,7 @@ function runSearch(foldedQuery, { signal = new AbortController().signal, onProgr
 }
 
 function createEntry(number) {
-  return { id: `entry${number}`, date: "2027-03-18", title: `Title ${number}.`, body: number % 100 === 0 ? "A low tide today" : "Rain" };
+  return { id: `entry${number}`, date: "2027-03-18", title: `Title #${number}.`, body: number % 100 === 0 ? "A low tide today" : "Rain" };
 }
 
 beforeEach(async () => {
@@ -25,7 +25,7 @@ test("the matches of every batch are returned newest first", async () => {
 });
 
 test("a match in the title alone has no excerpt", async () => {
-  expect((await runSearch("title 7.")).results).toMatchObject([{ id: "entry7", excerpt: null }]);
+  expect((await runSearch("title #7.")).results).toMatchObject([{ id: "entry7", excerpt: null }]);
 });
 
 test("a result does not contain the body", async () => {

@@ -1,5 +1,5 @@
 import { assert, property, string } from "fast-check";
-import { findExcerpt, foldQuery } from "@/scenes/journal/textMatching";
+import { findExcerpt, foldQuery, includesEveryWord } from "@/scenes/journal/textMatching";
 import { PROPERTY_OPTIONS } from "../fixtures/propertyOptions";
 
 function findMatch(text, query) {
@@ -47,4 +47,12 @@ test("the match is located after any Unicode text", () => {
     expect(findMatch(`${text} Lighthouse ${text}`, "lighthouse")).toBe("Lighthouse");
   });
   assert(locatesMatch, PROPERTY_OPTIONS);
+});
+
+test.each([
+  ["ecole ete", true],
+  ["souvenir ecole", true],
+  ["ete hiver", false],
+])("whether an entry has every word of %s is %s", (query, expectedResult) => {
+  expect(includesEveryWord(["Souvenir", "L'été à l'école"], foldQuery(query))).toBe(expectedResult);
 });

@@ -19,7 +19,7 @@ function toFormValues(checkIn) {
 
 export default function CheckInForm({ source, newValues, listItems }) {
   const { t } = useTranslation();
-  const editor = useRecordEditor(source, { schema: checkInSchema, newValues, toFormValues });
+  const editor = useRecordEditor(source, { schema: checkInSchema, newValues, isPrefilled: newValues.mood !== null, toFormValues });
   const { addTypedLabels } = useLabelEntry(editor.form, listItems);
   const { control } = editor.form;
 

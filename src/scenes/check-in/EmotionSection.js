@@ -4,10 +4,10 @@ import AppText from "@/components/AppText";
 import Chip from "@/components/Chip";
 import Section from "@/components/Section";
 import { countEmotions, MAX_EMOTION_COUNT } from "@/entities/CheckIn";
+import { listVisibleEmotionKeys } from "@/entities/MoodLevel";
 import { toggleValue } from "@/utils/arrays";
 import { showErrorMessage } from "@/utils/messages";
 import ExtensibleChipGroup from "./ExtensibleChipGroup";
-import { listVisibleEmotionKeys } from "./selectionFields";
 
 export default function EmotionSection({ control, labelEntry }) {
   const { t } = useTranslation();

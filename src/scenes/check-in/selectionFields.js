@@ -1,4 +1,3 @@
-import { getMoodLevel } from "@/entities/MoodLevel";
 import { toggleValue } from "@/utils/arrays";
 
 const ID_ARRAY_FIELD = { includesId: (ids, id) => ids.includes(id), toggleId: toggleValue };
@@ -18,9 +17,3 @@ export const SELECTION_FIELDS = {
   trigger: { name: "triggerIds", ...ID_ARRAY_FIELD },
   strategy: { name: "coping", includesId: includesStrategy, toggleId: toggleStrategy },
 };
-
-// Selected emotions stay visible when the mood changes.
-export function listVisibleEmotionKeys({ mood, emotions }) {
-  const offeredKeys = mood === null ? [] : getMoodLevel(mood).emotionKeys;
-  return [...new Set([...offeredKeys, ...emotions])];
-}

@@ -3,10 +3,11 @@ import { useTranslation } from "react-i18next";
 import { useServices } from "@/context/ServicesContext";
 import { countEmotions, MAX_EMOTION_COUNT } from "@/entities/CheckIn";
 import { createListItem, validateItemLabel } from "@/entities/ListItem";
+import { listVisibleEmotionKeys } from "@/entities/MoodLevel";
 import { useDiaryMutation } from "@/hooks/useDiaryMutation";
 import { showErrorMessage } from "@/utils/messages";
 import { isBlank, isSameLabel } from "@/utils/text";
-import { listVisibleEmotionKeys, SELECTION_FIELDS } from "./selectionFields";
+import { SELECTION_FIELDS } from "./selectionFields";
 
 // Adds a typed emotion, symptom, trigger or strategy to the check-in. A label that is already offered is selected instead of duplicated.
 export function useLabelEntry(form, listItems) {

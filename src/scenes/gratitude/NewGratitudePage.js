@@ -19,7 +19,6 @@ export default function NewGratitudePage({ entryId, pastEntries, hasSavedEntry, 
   const { t } = useTranslation();
   const formatRecordDate = useFormatRecordDate();
   const editor = useGratitudeEditor({ repositoryName: "gratitudeEntries", id: entryId, record: null, draft: null }, onClose);
-  // The disabled button also keeps the second press of a double tap from submitting the empty form.
   const showsSavedState = hasSavedEntry && !editor.form.formState.isDirty;
 
   return (

@@ -27,7 +27,9 @@ export default function PromptPanel({ form, canShuffle }) {
         <AppText variant="captionStrong" color="muted">
           {label}
         </AppText>
-        {canShuffle && <ActionButton variant="link" icon={Shuffle} label={t("gratitude.shuffle")} onPress={shufflePrompt} className="-my-3" />}
+        {canShuffle && (
+          <ActionButton variant="link" isRepeatable icon={Shuffle} label={t("gratitude.shuffle")} onPress={shufflePrompt} className="-my-3" />
+        )}
       </View>
       <AppText variant="heading" role="heading" aria-level={2}>
         {t(`gratitude.prompts.${promptKey}`)}

@@ -9,9 +9,11 @@ import { useSession } from "@/context/SessionContext";
 import { formatDateTitle } from "@/utils/formats";
 import WeekStrip from "./WeekStrip";
 
-function getGreetingKey() {
+const EVENING_START_HOURS = { en: 18, fr: 18, es: 20 };
+
+function getGreetingKey(language) {
   const hour = new Date().getHours();
-  if (hour < 5 || hour >= 18) return "home.greeting.evening";
+  if (hour < 5 || hour >= EVENING_START_HOURS[language]) return "home.greeting.evening";
   return hour < 12 ? "home.greeting.morning" : "home.greeting.afternoon";
 }
 
@@ -26,7 +28,7 @@ export default function HomeBanner({ today, moodByDate }) {
             {formatDateTitle(today, "weekdayAndDay", i18n.language)}
           </AppText>
           <AppText variant="title" role="heading" aria-level={1}>
-            {t(getGreetingKey())}
+            {t(getGreetingKey(i18n.language))}
           </AppText>
         </View>
         <View className="flex-row items-center">

@@ -3,6 +3,7 @@ import LoadingPage from "@/components/LoadingPage";
 import Page from "@/components/Page";
 import { useToday } from "@/context/TodayContext";
 import { useDiaryQuery } from "@/hooks/useDiaryQuery";
+import { useDrafts } from "@/hooks/useDrafts";
 import { useRecentMoods } from "@/hooks/useRecentMoods";
 import DraftOffers from "./DraftOffers";
 import FeatureTiles from "./FeatureTiles";
@@ -16,7 +17,7 @@ export default function HomeScreen() {
   const today = useToday();
   const recentMoods = useRecentMoods();
   const todayCheckIns = useDiaryQuery(["checkIns", "today", today], ({ checkIns }) => checkIns.listInRange(today, today));
-  const drafts = useDiaryQuery(["drafts"], (repositories) => repositories.drafts.listDrafts());
+  const drafts = useDrafts();
   if (!recentMoods || !todayCheckIns || !drafts) return <LoadingPage />;
 
   const { firstCheckInDate, moodByDate, missedDays } = recentMoods;

@@ -1,5 +1,6 @@
 import { applyReadTimeout } from "@/services/database/readTimeout";
-import { findExcerpt, foldText } from "./textMatching";
+import { isUnreadable } from "@/utils/records";
+import { findExcerpt, includesEveryWord } from "./textMatching";
 
 // The batch size doubles: the first results come early, and a search that the next keystroke aborts has read little.
 const FIRST_BATCH_SIZE = 50;
@@ -8,10 +9,11 @@ const SEARCH_FIELD_NAMES = ["date", "title", "body"];
 
 export const INITIAL_SEARCH_STATE = { results: [], unreadableCount: 0, searchedFraction: 0, isComplete: false };
 
-// A result has an excerpt instead of the body. excerpt is null when only the title matches.
+// A result has an excerpt instead of the body. excerpt is null when the first word is only in the title.
 function matchEntry({ body, ...preview }, foldedQuery) {
-  const excerpt = findExcerpt(body, foldedQuery);
-  return excerpt || foldText(preview.title).includes(foldedQuery) ? { ...preview, excerpt } : null;
+  if (!includesEveryWord([preview.title, body], foldedQuery)) return null;
+  const [firstWord] = foldedQuery.split(" ");
+  return { ...preview, excerpt: findExcerpt(body, foldedQuery) ?? findExcerpt(body, firstWord) };
 }
 
 // Searches newest first. onProgress receives the state before each batch, and the complete state is returned.
@@ -31,7 +33,7 @@ export async function searchJournal(journalEntries, foldedQuery, { signal, onPro
     searchedCount += records.length;
     state = {
       results: state.results.concat(records.map((entry) => matchEntry(entry, foldedQuery)).filter(Boolean)),
-      unreadableCount: state.unreadableCount + records.filter((entry) => entry.unreadableFields.length > 0).length,
+      unreadableCount: state.unreadableCount + records.filter(isUnreadable).length,
       searchedFraction: searchedCount < entryCount ? searchedCount / entryCount : 1,
       isComplete: nextCursor === null,
     };

@@ -15,12 +15,18 @@ function foldCharacters(text) {
 }
 
 // Removes the differences that a search ignores: case, accents, ligatures, apostrophe style and repeated whitespace.
-export function foldText(text) {
+function foldText(text) {
   return foldCharacters(text).replace(WHITESPACE_PATTERN, " ");
 }
 
 export function foldQuery(query) {
   return foldText(query).trim();
+}
+
+// The words may be in any order.
+export function includesEveryWord(texts, foldedQuery) {
+  const foldedTexts = texts.map(foldCharacters);
+  return foldedQuery.split(" ").every((word) => foldedTexts.some((text) => text.includes(word)));
 }
 
 // Moves an index that is inside a surrogate pair to the start of that pair.
@@ -58,8 +64,6 @@ function createSuffix(text, startIndex) {
 
 // Returns the first match of foldedQuery as it is written in text, with the words around it, or null without a match.
 export function findExcerpt(text, foldedQuery) {
-  // Most texts lack the first word, and checking for it skips the slower whitespace pass.
-  if (!foldCharacters(text).includes(foldedQuery.split(" ")[0])) return null;
   const foldedIndex = foldText(text).indexOf(foldedQuery);
   if (foldedIndex === -1) return null;
   const startIndex = findSourceIndex(text, foldedIndex);

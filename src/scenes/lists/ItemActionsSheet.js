@@ -6,10 +6,10 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import ActionButton from "@/components/ActionButton";
 import AppText from "@/components/AppText";
-import ConfirmSheet from "@/components/ConfirmSheet";
+import ConfirmActions from "@/components/ConfirmActions";
 import Sheet from "@/components/Sheet";
 import { useDiaryMutation } from "@/hooks/useDiaryMutation";
-import { isUnreadable } from "./items";
+import { isUnreadable } from "@/utils/records";
 import MoveButtons from "./MoveButtons";
 
 // Every action but a move closes the sheet, so an item can be moved several times in a row.
@@ -24,15 +24,17 @@ export default function ItemActionsSheet({ item, activeItems, onMove, onRename, 
     onClose();
   }
 
+  // Both branches render the same Sheet, because iOS cannot present a Modal while another is being dismissed.
   if (isConfirmingDelete) {
     return (
-      <ConfirmSheet
-        title={t("editor.delete.title")}
-        message={t("lists.deleteWarning")}
-        confirmLabel={t("common.delete")}
-        onConfirm={() => runAction(deleteItem)}
-        onCancel={onClose}
-      />
+      <Sheet title={t("editor.delete.title")} onClose={onClose}>
+        <ConfirmActions
+          message={t("lists.deleteWarning")}
+          confirmLabel={t("common.delete")}
+          onConfirm={() => runAction(deleteItem)}
+          onCancel={onClose}
+        />
+      </Sheet>
     );
   }
   return (

@@ -6,7 +6,7 @@ import LabelForm from "@/components/LabelForm";
 import { createLabelFormSchema, createListItem } from "@/entities/ListItem";
 import { useDiaryMutation } from "@/hooks/useDiaryMutation";
 import { useRecordEditor } from "@/hooks/useRecordEditor";
-import { isUnreadable } from "./items";
+import { isUnreadable } from "@/utils/records";
 
 export default function ItemLabelForm({ source, kind, items, onClose }) {
   const { t } = useTranslation();

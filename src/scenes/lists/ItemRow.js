@@ -7,9 +7,10 @@ import AppText from "@/components/AppText";
 import { PANEL_CLASSES } from "@/components/Panel";
 import ProgressBar from "@/components/ProgressBar";
 import Touchable from "@/components/Touchable";
+import { isUnreadable } from "@/utils/records";
+import { joinAccessibleName } from "@/utils/text";
 import { COLORS } from "@/utils/tokens";
 import DragHandle from "./DragHandle";
-import { isUnreadable } from "./items";
 
 // Only a coping strategy has item.metric.
 export default function ItemRow({ item, isHighlighted, onPress }) {
@@ -25,7 +26,7 @@ export default function ItemRow({ item, isHighlighted, onPress }) {
         <DragHandle />
       )}
       <Touchable
-        label={[item.label, detail, value && t("lists.averageRating", { value })].filter(Boolean).join(", ")}
+        label={joinAccessibleName([item.label, detail, value && t("lists.averageRating", { value })])}
         accessibilityHint={t("lists.rowHint")}
         onPress={onPress}
         className="min-h-14 flex-1 flex-row items-center gap-3 py-3 pr-3.5"

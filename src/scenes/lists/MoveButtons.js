@@ -23,6 +23,7 @@ export default function MoveButtons({ index, itemCount, onMove }) {
       <View className="flex-row flex-wrap gap-3">
         <ActionButton
           variant="secondary"
+          isRepeatable
           icon={ArrowUp}
           label={t("lists.moveUp")}
           isDisabled={index === 0}
@@ -31,6 +32,7 @@ export default function MoveButtons({ index, itemCount, onMove }) {
         />
         <ActionButton
           variant="secondary"
+          isRepeatable
           icon={ArrowDown}
           label={t("lists.moveDown")}
           isDisabled={index === itemCount - 1}

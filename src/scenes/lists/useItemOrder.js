@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { reorderItems } from "react-native-reorderable-list";
 import { useDiaryMutation } from "@/hooks/useDiaryMutation";
-import { sortByIds } from "./items";
+import { sortByIds } from "./sortByIds";
 
 // A move is applied optimistically, so a dropped row does not jump back during the write. A failed write restores the stored order.
 export function useItemOrder(storedItems, { onMoveError }) {

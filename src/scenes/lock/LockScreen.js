@@ -12,11 +12,15 @@ import { SHORT_WINDOW_HEIGHT } from "@/utils/tokens";
 
 export default function LockScreen({ navigation }) {
   const { t } = useTranslation();
-  const { unlockSession } = useSession();
+  const { unlockSession, hasPinChangeFailed } = useSession();
   const { pendingRoute } = usePendingRoute();
   const pinPadProps = usePinCheck(unlockSession);
   const hasRoomForLogo = useWindowDimensions().height >= SHORT_WINDOW_HEIGHT;
-  const destinationMessage = pendingRoute?.name === "SafetyPlan" ? t("lock.opensSafetyPlan") : null;
+
+  function getStatusMessage() {
+    if (hasPinChangeFailed) return t("lock.pinUnchanged");
+    return pendingRoute?.name === "SafetyPlan" ? t("lock.opensSafetyPlan") : null;
+  }
 
   return (
     <Page
@@ -33,7 +37,7 @@ export default function LockScreen({ navigation }) {
             <Logo size={72} />
           </View>
         )}
-        <PinPad title={t("lock.enterPin")} {...pinPadProps} statusMessage={pinPadProps.statusMessage ?? destinationMessage} />
+        <PinPad title={t("lock.enterPin")} {...pinPadProps} statusMessage={pinPadProps.statusMessage ?? getStatusMessage()} />
       </View>
     </Page>
   );

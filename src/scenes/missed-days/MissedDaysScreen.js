@@ -8,16 +8,18 @@ import TitleBanner from "@/components/TitleBanner";
 import { createCheckIn } from "@/entities/CheckIn";
 import { useDiaryMutation } from "@/hooks/useDiaryMutation";
 import { useRecentMoods } from "@/hooks/useRecentMoods";
-import { DOUBLE_TAP_TIMEOUT_MS, waitForDelay } from "@/utils/timers";
+import { waitForDelay } from "@/utils/timers";
 import MissedDayPanel from "./MissedDayPanel";
+
+// A filled day shows its mood this long before it leaves the list.
+const CONFIRMATION_DURATION_MS = 400;
 
 export default function MissedDaysScreen() {
   const { t } = useTranslation();
   const missedDays = useRecentMoods()?.missedDays;
   const quickFill = useDiaryMutation(async ({ checkIns }, values) => {
     await checkIns.saveRecord(createCheckIn({ ...values, quick: true }));
-    // The filled day stays in the list meanwhile, so the second press of a double tap cannot land on the next day.
-    await waitForDelay(DOUBLE_TAP_TIMEOUT_MS);
+    await waitForDelay(CONFIRMATION_DURATION_MS);
   });
   if (!missedDays) return <LoadingPage title={t("titles.missedDays")} />;
 

@@ -35,14 +35,14 @@ export default function BreathingExercise({ cycleCount, onProgress, onStop }) {
     <GradientPage
       footer={
         <>
-          <View className="min-w-[42%] max-w-full grow">
+          <View className="min-w-32 max-w-full grow">
             <ActionButton
               variant="secondary"
               label={t(isRunning ? "breathing.pause" : "breathing.resume")}
               onPress={isRunning ? pauseTimer : resumeTimer}
             />
           </View>
-          <View className="min-w-[42%] max-w-full grow">
+          <View className="min-w-32 max-w-full grow">
             <ActionButton variant="secondary" label={t("breathing.stop")} onPress={onStop} />
           </View>
         </>

@@ -16,11 +16,23 @@ export default function CycleStepper({ value, onChange }) {
 
   return (
     <View className="flex-row items-center px-2 py-0.5">
-      <IconButton icon={Minus} label={t("rescue.fewerCycles")} isDisabled={value === MIN_CYCLE_COUNT} onPress={() => changeCycleCount(value - 1)} />
+      <IconButton
+        isRepeatable
+        icon={Minus}
+        label={t("rescue.fewerCycles")}
+        isDisabled={value === MIN_CYCLE_COUNT}
+        onPress={() => changeCycleCount(value - 1)}
+      />
       <AppText variant="bodyStrong" className="flex-1 text-center">
         {t("common.cycles", { count: value })}
       </AppText>
-      <IconButton icon={Plus} label={t("rescue.moreCycles")} isDisabled={value === MAX_CYCLE_COUNT} onPress={() => changeCycleCount(value + 1)} />
+      <IconButton
+        isRepeatable
+        icon={Plus}
+        label={t("rescue.moreCycles")}
+        isDisabled={value === MAX_CYCLE_COUNT}
+        onPress={() => changeCycleCount(value + 1)}
+      />
     </View>
   );
 }

@@ -4,6 +4,7 @@ import ExerciseChanges from "@/components/ExerciseChanges";
 import Panel from "@/components/Panel";
 import Section from "@/components/Section";
 import StrategyRanking from "@/components/StrategyRanking";
+import { useCopingTotals } from "@/hooks/useCopingTotals";
 import { useDiaryQuery } from "@/hooks/useDiaryQuery";
 import { useListItems } from "@/hooks/useListItems";
 import { computeAverageChanges } from "@/utils/effectiveness";
@@ -14,7 +15,7 @@ export default function PastResults() {
   const { t } = useTranslation();
   const listItems = useListItems();
   const changeTotals = useDiaryQuery(["rescueSessions", "changeTotals"], ({ rescueSessions }) => rescueSessions.listChangeTotals());
-  const copingTotals = useDiaryQuery(["checkIns", "copingTotals"], ({ checkIns }) => checkIns.listCopingTotals());
+  const copingTotals = useCopingTotals();
   if (!listItems || !changeTotals || !copingTotals) return null;
 
   const changes = computeAverageChanges(changeTotals).filter((change) => change.averageChange !== null);

@@ -1,13 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
-import { useEffect, useState } from "react";
+import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { AccessibilityInfo, View } from "react-native";
 import ActionButton from "@/components/ActionButton";
 import MoodField from "@/components/MoodField";
 import Page from "@/components/Page";
 import TitleBanner from "@/components/TitleBanner";
+import { HIGH_ANXIETY_THRESHOLD } from "@/entities/fields";
 import { closeScreen } from "@/utils/closeScreen";
-import { DOUBLE_TAP_TIMEOUT_MS } from "@/utils/timers";
 import AnxietyPicker from "./AnxietyPicker";
 import { getRecheckOutcome } from "./recheckOutcome";
 import RecheckResult from "./RecheckResult";
@@ -19,16 +19,9 @@ export default function RecheckPage({ session, cycleCount, isSaved, hasSaveFaile
   const { t } = useTranslation();
   const navigation = useNavigation();
   const startExercise = useStartExercise();
-  const [isDoneEnabled, setIsDoneEnabled] = useState(false);
   const otherKind = session.kind === "breathing" ? "grounding" : "breathing";
-  const needsMoreSupport = getRecheckOutcome(session) === "notDecreased";
+  const needsMoreSupport = getRecheckOutcome(session) === "notDecreased" || session.anxietyAfter >= HIGH_ANXIETY_THRESHOLD;
   const question = t("recheck.question");
-
-  // Done replaces Stop and Next at the same position, so a double tap on either would skip the recheck.
-  useEffect(() => {
-    const timer = setTimeout(() => setIsDoneEnabled(true), DOUBLE_TAP_TIMEOUT_MS);
-    return () => clearTimeout(timer);
-  }, []);
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(question);
@@ -51,7 +44,7 @@ export default function RecheckPage({ session, cycleCount, isSaved, hasSaveFaile
   return (
     <Page
       header={<TitleBanner title={t("recheck.title")} subtitle={question} />}
-      footer={<ActionButton label={t("common.done")} isDisabled={!isDoneEnabled} onPress={() => closeScreen(navigation)} />}
+      footer={<ActionButton label={t("common.done")} onPress={() => closeScreen(navigation)} />}
     >
       <AnxietyPicker label={t("sections.anxiety")} value={session.anxietyAfter} onChange={(anxietyAfter) => onSave({ anxietyAfter })} />
       <RecheckResult session={session} isSaved={isSaved} hasSaveFailed={hasSaveFailed} onRetry={onSave} />

@@ -8,7 +8,7 @@ export function useStartExercise() {
   const { createId } = useServices();
 
   return function startExercise({ kind, anxietyBefore, cycleCount }) {
-    // The second press of a double tap arrives after this screen has lost focus.
+    // A screen stays pressable while the exercise slides over it.
     if (!navigation.isFocused()) return;
     navigation.replace("RescueSession", { initialSession: createRescueSession({ id: createId(), kind, anxietyBefore }), cycleCount });
   };

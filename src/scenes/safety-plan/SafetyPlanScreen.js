@@ -11,6 +11,7 @@ import Section from "@/components/Section";
 import TitleBanner from "@/components/TitleBanner";
 import { SAFETY_PLAN_ID } from "@/entities/SafetyPlan";
 import { useDiaryQuery } from "@/hooks/useDiaryQuery";
+import { useDrafts } from "@/hooks/useDrafts";
 import { useOpenEditor } from "@/hooks/useOpenEditor";
 import { isSectionEmpty, PLAN_SECTIONS } from "./planSections";
 import SectionPanel from "./SectionPanel";
@@ -19,9 +20,11 @@ export default function SafetyPlanScreen() {
   const { t } = useTranslation();
   const openEditor = useOpenEditor();
   const plan = useDiaryQuery(["safetyPlans", SAFETY_PLAN_ID], ({ safetyPlans }) => safetyPlans.findRecord(SAFETY_PLAN_ID));
-  if (plan === undefined) return <LoadingPage title={t("titles.safetyPlan")} />;
+  const drafts = useDrafts();
+  if (plan === undefined || !drafts) return <LoadingPage title={t("titles.safetyPlan")} />;
 
   const header = <TitleBanner title={t("titles.safetyPlan")} />;
+  const continueLabel = drafts.some((draft) => draft.id === SAFETY_PLAN_ID) ? t("home.continueDraft.safetyPlans") : null;
   const editAllSections = () => openEditor("safetyPlans", { id: SAFETY_PLAN_ID });
   const editSection = (sectionName) => openEditor("safetyPlans", { id: SAFETY_PLAN_ID, sectionName });
 
@@ -29,7 +32,7 @@ export default function SafetyPlanScreen() {
     return (
       <Page header={header}>
         <EmptyState icon={Shield} title={t("safetyPlan.emptyTitle")} message={t("safetyPlan.emptyMessage")} />
-        <ActionButton label={t("safetyPlan.create")} onPress={editAllSections} />
+        <ActionButton label={continueLabel ?? t("safetyPlan.create")} onPress={editAllSections} />
         <EmergencyNotice />
       </Page>
     );
@@ -52,7 +55,7 @@ export default function SafetyPlanScreen() {
           ))}
         </Section>
       )}
-      <ActionButton variant="secondary" label={t("safetyPlan.review")} onPress={editAllSections} />
+      <ActionButton variant="secondary" label={continueLabel ?? t("safetyPlan.review")} onPress={editAllSections} />
     </Page>
   );
 }

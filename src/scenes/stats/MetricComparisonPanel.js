@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import AppText from "@/components/AppText";
 import { summarizeMetric } from "@/utils/statistics/metrics";
+import { joinAccessibleName } from "@/utils/text";
 import { formatMetricTitle, formatMetricValue } from "./formatters";
 import StatsPanel from "./StatsPanel";
 
@@ -12,7 +13,7 @@ function FigureTile({ label, valueText, previousText }) {
     <View
       accessible
       role="group"
-      aria-label={[label, valueText, previousText].filter(Boolean).join(", ")}
+      aria-label={joinAccessibleName([label, valueText, previousText])}
       className="min-w-[30%] max-w-full grow items-center rounded-cell bg-raised px-1 py-2"
     >
       <AppText variant="captionStrong" color="muted">

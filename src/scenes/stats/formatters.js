@@ -1,5 +1,5 @@
 import { MEDICATION_ANSWERS } from "@/entities/CheckIn";
-import { formatDate, formatDateTitle, formatDecimal, formatSignedDecimal } from "@/utils/formats";
+import { formatCalendarDate, formatDateTitle, formatDecimal, formatSignedDecimal } from "@/utils/formats";
 import { joinDetails } from "@/utils/text";
 
 export function formatMetricTitle(metricName, t) {
@@ -13,11 +13,14 @@ export function formatMetricValue(metricName, value, t, language) {
 }
 
 export function formatRangeDates({ startDate, endDate }, t, language) {
-  return t("stats.rangeDates", { startDate: formatDate(startDate, "dayAndYear", language), endDate: formatDate(endDate, "dayAndYear", language) });
+  return t("stats.rangeDates", {
+    startDate: formatCalendarDate(startDate, "dayAndYear", language),
+    endDate: formatCalendarDate(endDate, "dayAndYear", language),
+  });
 }
 
 export function formatPeriod(periodStart, unit, t, language) {
-  if (unit === "week") return t("stats.chart.week", { date: formatDate(periodStart, "day", language) });
+  if (unit === "week") return t("stats.chart.week", { date: formatCalendarDate(periodStart, "day", language) });
   return formatDateTitle(periodStart, unit === "month" ? "monthAndYear" : "weekdayAndDay", language);
 }
 

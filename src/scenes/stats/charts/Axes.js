@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import AppText from "@/components/AppText";
-import { formatDate } from "@/utils/formats";
+import { formatCalendarDate } from "@/utils/formats";
 import { getValueY, PLOT_HEIGHT } from "./geometry";
 
 // The labels are Text, not SVG, so they follow the system text size. The axes have room for twice the default size.
@@ -37,7 +37,7 @@ export function TimeAxis({ range, tickIndexes }) {
     <View aria-hidden className="ml-7 flex-row gap-1">
       {tickIndexes.map((index) => (
         <AppText key={index} {...LABEL_PROPS} className={`flex-1 ${getAlignmentClass(index, periodStarts.length)}`}>
-          {formatDate(periodStarts[index], unit === "month" ? "shortMonth" : "shortDay", i18n.language)}
+          {formatCalendarDate(periodStarts[index], unit === "month" ? "shortMonth" : "shortDay", i18n.language)}
         </AppText>
       ))}
     </View>

@@ -7,7 +7,7 @@ import { computeMedicationSeries, summarizeMedication } from "@/utils/statistics
 import { COLORS } from "@/utils/tokens";
 import { formatMedication, formatMedicationCount } from "../formatters";
 import StatsPanel from "../StatsPanel";
-import Chart from "./Chart";
+import SeriesChart from "./SeriesChart";
 import { createBarPath } from "./geometry";
 import { createMedicationLayout } from "./medicationLayout";
 
@@ -35,7 +35,7 @@ export default function MedicationChartPanel({ range, days }) {
 
   return (
     <StatsPanel title={title} caption={range.unit !== "day" && t(`stats.chart.daysPer.${range.unit}`)}>
-      <Chart
+      <SeriesChart
         key={range.name}
         title={title}
         description={MEDICATION_ANSWERS.map(formatTotal).join(", ")}

@@ -9,7 +9,7 @@ import { joinDetails } from "@/utils/text";
 import { COLORS } from "@/utils/tokens";
 import { formatMetricTitle, formatMetricValue } from "../formatters";
 import StatsPanel from "../StatsPanel";
-import Chart from "./Chart";
+import SeriesChart from "./SeriesChart";
 import EmptyChart from "./EmptyChart";
 import { createDotPaths, createLinePath, getPointX, getValueY } from "./geometry";
 
@@ -77,7 +77,7 @@ export default function MetricChartPanel({ metricName, range, days }) {
   );
   return (
     <StatsPanel title={title} detail={detail} caption={captionKey && t(captionKey)}>
-      <Chart
+      <SeriesChart
         key={range.name}
         title={title}
         description={t("stats.chart.metricDescription", summaryTexts)}

@@ -15,7 +15,7 @@ const PLOT_STYLE = { aspectRatio: PLOT_WIDTH / PLOT_HEIGHT };
 
 // The axes, selection and readout of every chart. series has one point per period of range.
 // renderMarks receives the selected index, which is null without a selection, and returns SVG elements.
-export default function Chart({ title, description, range, series, valueTicks, formatTick = String, formatPoint, renderMarks }) {
+export default function SeriesChart({ title, description, range, series, valueTicks, formatTick = String, formatPoint, renderMarks }) {
   const { t, i18n } = useTranslation();
   const { width: windowWidth } = useWindowDimensions();
   const [selectedPeriodStart, setSelectedPeriodStart] = useState(null);

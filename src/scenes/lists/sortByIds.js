@@ -1,7 +1,3 @@
-export function isUnreadable(item) {
-  return item.unreadableFields.length > 0;
-}
-
 // Items whose id is absent from orderedIds come last, in their original order.
 export function sortByIds(items, orderedIds) {
   const getRank = (item) => (orderedIds.includes(item.id) ? orderedIds.indexOf(item.id) : orderedIds.length);

@@ -1,0 +1,4 @@
+// record may be null.
+export function isUnreadable(record) {
+  return record?.unreadableFields.length > 0;
+}
