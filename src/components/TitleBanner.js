@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { closeScreen } from "@/utils/closeScreen";
@@ -7,7 +8,7 @@ import AppText from "./AppText";
 import IconButton from "./IconButton";
 import WaveBanner from "./WaveBanner";
 
-export default function TitleBanner({ title, subtitle, hasBackButton = true, backLabel, children }) {
+function TitleBanner({ title, subtitle, hasBackButton = true, backLabel, children }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
@@ -31,3 +32,5 @@ export default function TitleBanner({ title, subtitle, hasBackButton = true, bac
     </WaveBanner>
   );
 }
+
+export default memo(TitleBanner);

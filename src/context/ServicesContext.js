@@ -1,5 +1,8 @@
-import { QueryClient, QueryClientProvider } from "@tanstack/react-query";
+import { notifyManager, QueryClient, QueryClientProvider } from "@tanstack/react-query";
 import { createContext, useContext, useState } from "react";
+
+// The default scheduler waits for a timer, which can delay every result by a frame.
+notifyManager.setScheduler(queueMicrotask);
 
 const ServicesContext = createContext(null);
 

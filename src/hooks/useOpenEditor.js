@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useServices } from "@/context/ServicesContext";
+import { unusedIds } from "./useEditorSource";
 
 const EDITOR_ROUTE_NAMES = {
   checkIns: "CheckInEditor",
@@ -16,8 +17,15 @@ export function useOpenEditor() {
   const navigation = useNavigation();
   const { createId } = useServices();
 
+  function createUnusedId() {
+    const id = createId();
+    unusedIds.add(id);
+    return id;
+  }
+
   return function openEditor(repositoryName, params) {
     // A screen stays pressable while the editor slides over it.
-    if (navigation.isFocused()) navigation.push(EDITOR_ROUTE_NAMES[repositoryName], { id: createId(), ...params });
+    if (!navigation.isFocused()) return;
+    navigation.push(EDITOR_ROUTE_NAMES[repositoryName], { ...params, id: params?.id ?? createUnusedId() });
   };
 }

@@ -109,3 +109,15 @@ test("a render error is confined to its screen", async ({ app, database }) => {
   await app.pressButton("Back");
   await app.waitForHome();
 });
+
+test("a new record's text is restored when its editor fails and is retried", async ({ app, database }) => {
+  await app.unlockDiary();
+  await app.pressButton("Bad, 3 of 10");
+  await app.fillField("Note", "Unsaved text");
+  await app.pressButton("New trigger");
+  await app.fillField("New trigger", "Noise");
+  await database.failNextStatement("FROM listItems");
+  await app.pressButton("Add");
+  await app.pressButton("Try again");
+  await expect(app.getByRole("textbox", "Note")).toHaveValue("Unsaved text");
+});

@@ -4,12 +4,15 @@ import AppText from "@/components/AppText";
 import MoodPicker from "@/components/MoodPicker";
 import Panel from "@/components/Panel";
 import SectionHeading from "@/components/SectionHeading";
+import { useListItems } from "@/hooks/useListItems";
 import { useOpenEditor } from "@/hooks/useOpenEditor";
 import { formatTime } from "@/utils/formats";
 
 export default function TodayPanel({ isDiaryEmpty, todayCheckIns }) {
   const { t, i18n } = useTranslation();
   const openEditor = useOpenEditor();
+  // Fills the cache, so the check-in editor opens without a read.
+  useListItems();
 
   function getStatusText() {
     if (isDiaryEmpty) return t("home.firstCheckInHint");

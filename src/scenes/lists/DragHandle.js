@@ -1,4 +1,4 @@
-import GripVertical from "lucide-react-native/icons/grip-vertical";
+import Equal from "lucide-react-native/icons/equal";
 import { View } from "react-native";
 import { useReorderableDrag } from "react-native-reorderable-list";
 import { COLORS } from "@/utils/tokens";
@@ -13,7 +13,7 @@ export default function DragHandle() {
       onResponderGrant={startDrag}
       className="w-11 touch-none select-none items-center justify-center"
     >
-      <GripVertical size={20} color={COLORS.muted} />
+      <Equal size={20} color={COLORS.muted} />
     </View>
   );
 }

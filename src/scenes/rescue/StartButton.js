@@ -14,16 +14,14 @@ export default function StartButton({ kind, onPress }) {
     <Touchable label={[t(`rescue.start.${kind}`), description].join(", ")} onPress={onPress} className="gap-1 rounded-card bg-rescue px-4 py-3.5">
       <View className="flex-row flex-wrap items-center gap-x-2.5">
         <Icon size={28} color={COLORS.night} />
-        <AppText variant="title" color="night">
+        <AppText variant="title" color="night" className="grow">
           {t(`exercises.${kind}`)}
-        </AppText>
-      </View>
-      <View className="flex-row items-center gap-2">
-        <AppText variant="caption" color="night" className="flex-1">
-          {description}
         </AppText>
         <Play size={20} color={COLORS.night} fill={COLORS.night} />
       </View>
+      <AppText variant="caption" color="night">
+        {description}
+      </AppText>
     </Touchable>
   );
 }

@@ -1,6 +1,6 @@
 import { createRecordRepository } from "./recordRepository";
 
-const DEFAULT_PAGE_SIZE = 20;
+const DEFAULT_PAGE_SIZE = 15;
 
 // For a table with a date field. Lists read table.previewFieldNames only, so they decrypt only what they show.
 export function createDatedRepository(dependencies, table) {
