@@ -25,8 +25,9 @@ export function getDayOfMonth(date) {
   return dayjs.utc(date).date();
 }
 
-export function getMonthEnd(date) {
-  return dayjs.utc(date).endOf("month").format(DATE_FORMAT);
+// unit is "month" or "year".
+export function getPeriodEnd(date, unit) {
+  return dayjs.utc(date).endOf(unit).format(DATE_FORMAT);
 }
 
 export function getYearStart(date) {
@@ -54,7 +55,7 @@ export function listDates(startDate, endDate) {
 
 // Returns rows of 7 cells. A cell outside the month is null.
 export function listMonthWeeks(monthStart, weekStartsOn) {
-  const cells = [...Array(getIndexInWeek(monthStart, weekStartsOn)).fill(null), ...listDates(monthStart, getMonthEnd(monthStart))];
+  const cells = [...Array(getIndexInWeek(monthStart, weekStartsOn)).fill(null), ...listDates(monthStart, getPeriodEnd(monthStart, "month"))];
   const weekCount = Math.ceil(cells.length / DAYS_PER_WEEK);
   return listIntegers(0, weekCount - 1).map((weekIndex) =>
     listIntegers(0, DAYS_PER_WEEK - 1).map((dayIndex) => cells[weekIndex * DAYS_PER_WEEK + dayIndex] ?? null),

@@ -1,7 +1,8 @@
 import { TODAY } from "./support/AppDriver";
 import { expect, test } from "./support/fixtures";
 
-test.use({ hasTouch: true });
+// With reduced motion, a sheet is already open at the second tap.
+test.use({ hasTouch: true, reducedMotion: "reduce" });
 
 const TAP_INTERVAL_MS = 250;
 

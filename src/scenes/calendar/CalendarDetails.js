@@ -7,7 +7,7 @@ import MoodLegend from "./MoodLegend";
 // The content below the grid. selectedDate is null when the grid shows no selected day.
 export default function CalendarDetails({ unit, selectedDate }) {
   const { t } = useTranslation();
-  // Deferred, so that the grid is read and painted first.
+  // Deferred, so that the grid is painted first.
   const isRendered = useDeferredValue(true, false);
   if (!isRendered) return null;
 

@@ -7,9 +7,7 @@ import SegmentedControl from "@/components/SegmentedControl";
 import TitleBanner from "@/components/TitleBanner";
 import { useToday } from "@/context/TodayContext";
 import { getMonthStart, getYearStart } from "@/utils/dates";
-import CalendarDetails from "./CalendarDetails";
-import MonthView from "./MonthView";
-import YearView from "./YearView";
+import CalendarPeriod from "./CalendarPeriod";
 
 const UNITS = ["month", "year"];
 
@@ -20,6 +18,7 @@ export default function CalendarScreen({ route }) {
   const [monthStart, setMonthStart] = useState(getMonthStart(selectedDate));
   const [unit, setUnit] = useState("month");
   const isMonthView = unit === "month";
+  const periodStart = isMonthView ? monthStart : getYearStart(monthStart);
   const isSelectionVisible = isMonthView && getMonthStart(selectedDate) === monthStart;
 
   function openMonth(selectedMonthStart) {
@@ -29,21 +28,23 @@ export default function CalendarScreen({ route }) {
 
   return (
     <Page header={<TitleBanner title={t("titles.calendar")} />}>
-      <View className="gap-1">
+      <View className="-mb-3 gap-1">
         <SegmentedControl
           label={t("calendar.view")}
           options={UNITS.map((value) => ({ value, label: t(`calendar.units.${value}`) }))}
           value={unit}
           onChange={setUnit}
         />
-        <PeriodPager unit={unit} periodStart={isMonthView ? monthStart : getYearStart(monthStart)} maxDate={today} onChange={setMonthStart} />
-        {isMonthView ? (
-          <MonthView monthStart={monthStart} selectedDate={selectedDate} onSelectDate={setSelectedDate} />
-        ) : (
-          <YearView yearStart={getYearStart(monthStart)} onSelectMonth={openMonth} />
-        )}
+        <PeriodPager unit={unit} periodStart={periodStart} maxDate={today} onChange={setMonthStart} />
       </View>
-      <CalendarDetails unit={unit} selectedDate={isSelectionVisible ? selectedDate : null} />
+      <CalendarPeriod
+        key={unit}
+        unit={unit}
+        periodStart={periodStart}
+        selectedDate={isSelectionVisible ? selectedDate : null}
+        onSelectDate={setSelectedDate}
+        onSelectMonth={openMonth}
+      />
     </Page>
   );
 }
