@@ -24,4 +24,6 @@ module.exports = {
   ],
   setupFilesAfterEnv: ["<rootDir>/test/fakes/nativeModules.js"],
   testTimeout: 60_000,
+  // The default leaves one core idle, which is half of a two-core machine.
+  maxWorkers: "100%",
 };
