@@ -4,6 +4,7 @@ import { useEffect, useEffectEvent, useState } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
+import { closeScreen } from "@/utils/closeScreen";
 import { findFirstErrorKey } from "@/utils/formErrors";
 import { showErrorMessage } from "@/utils/messages";
 import { isUnreadable } from "@/utils/records";
@@ -16,7 +17,7 @@ import { useLeaveConfirmation } from "./useLeaveConfirmation";
 // - newValues: the fields of a record that is not stored yet;
 // - isPrefilled (optional): newValues already has an answer, which a lock must not lose;
 // - toFormValues (optional): maps a record to form values of another shape;
-// - onClose (optional): replaces navigation.goBack, and receives "save", "delete", "discard" or "cancel" (a discard without confirmation).
+// - onClose (optional): replaces closeScreen, and receives "save", "delete", "discard" or "cancel" (a discard without confirmation).
 export function useRecordEditor(source, { schema, newValues, isPrefilled = false, toFormValues = (values) => values, onClose }) {
   const { repositoryName, id, record, draft } = source;
   const { t } = useTranslation();
@@ -54,7 +55,7 @@ export function useRecordEditor(source, { schema, newValues, isPrefilled = false
   useLeaveConfirmation(hasUnsavedChanges, () => requestConfirmation("discard"));
 
   // Closing in an effect lets useLeaveConfirmation release the screen first, and closes once after a double tap.
-  const closeEditor = useEffectEvent((action) => (onClose ? onClose(action) : navigation.goBack()));
+  const closeEditor = useEffectEvent((action) => (onClose ? onClose(action) : closeScreen(navigation)));
   useEffect(() => {
     if (completedAction) closeEditor(completedAction);
   }, [completedAction]);

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { AccessibilityInfo } from "react-native";
 import { useServices } from "@/context/ServicesContext";
 import { usePagedRecords } from "@/hooks/usePagedRecords";
+import { closeScreen } from "@/utils/closeScreen";
 import NewGratitudePage from "./NewGratitudePage";
 
 export default function GratitudeScreen({ navigation }) {
@@ -24,7 +25,7 @@ export default function GratitudeScreen({ navigation }) {
       entryId={entryId}
       pastEntries={pastEntries}
       hasSavedEntry={hasSavedEntry}
-      onClose={(action) => (action === "save" ? startNextEntry() : navigation.goBack())}
+      onClose={(action) => (action === "save" ? startNextEntry() : closeScreen(navigation))}
     />
   );
 }

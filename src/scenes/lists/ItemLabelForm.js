@@ -6,6 +6,7 @@ import LabelForm from "@/components/LabelForm";
 import { createLabelFormSchema, createListItem } from "@/entities/ListItem";
 import { useDiaryMutation } from "@/hooks/useDiaryMutation";
 import { useRecordEditor } from "@/hooks/useRecordEditor";
+import { closeScreen } from "@/utils/closeScreen";
 import { isUnreadable } from "@/utils/records";
 
 export default function ItemLabelForm({ source, kind, items, onClose }) {
@@ -16,7 +17,7 @@ export default function ItemLabelForm({ source, kind, items, onClose }) {
   const editor = useRecordEditor(source, {
     schema: createLabelFormSchema(storedItem ?? createListItem(kind, items)),
     toFormValues: () => ({ kind, label: storedLabel }),
-    onClose: (action) => (action === "discard" ? navigation.goBack() : onClose()),
+    onClose: (action) => (action === "discard" ? closeScreen(navigation) : onClose()),
   });
   const restoration = useDiaryMutation(({ listItems }, archivedItem) => listItems.setArchived(archivedItem.id, false));
   const { value, onChange } = useController({ control: editor.form.control, name: "label" }).field;
