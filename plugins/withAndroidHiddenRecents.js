@@ -1,4 +1,5 @@
-const { CodeGenerator, withMainActivity } = require("expo/config-plugins");
+const { withMainActivity } = require("expo/config-plugins");
+const insertSource = require("./insertSource");
 
 // FLAG_SECURE also blocks the user's own screenshots, so it is used only where setRecentsScreenshotEnabled is unavailable.
 const KOTLIN_SOURCE = `    if (android.os.Build.VERSION.SDK_INT >= android.os.Build.VERSION_CODES.TIRAMISU) {
@@ -8,16 +9,6 @@ const KOTLIN_SOURCE = `    if (android.os.Build.VERSION.SDK_INT >= android.os.Bu
     }`;
 
 module.exports = function withAndroidHiddenRecents(config) {
-  return withMainActivity(config, (modConfig) => {
-    // mergeContents throws when no line matches anchor.
-    modConfig.modResults.contents = CodeGenerator.mergeContents({
-      src: modConfig.modResults.contents,
-      newSrc: KOTLIN_SOURCE,
-      tag: "marea-hidden-recents",
-      anchor: /super\.onCreate\(/,
-      offset: 1,
-      comment: "    //",
-    }).contents;
-    return modConfig;
-  });
+  const insertion = { source: KOTLIN_SOURCE, tag: "marea-hidden-recents", anchor: /super\.onCreate\(/, offset: 1 };
+  return withMainActivity(config, (modConfig) => insertSource(modConfig, insertion));
 };

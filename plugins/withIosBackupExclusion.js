@@ -1,4 +1,5 @@
-const { CodeGenerator, withAppDelegate } = require("expo/config-plugins");
+const { withAppDelegate } = require("expo/config-plugins");
+const insertSource = require("./insertSource");
 
 // Documents/SQLite is expo-sqlite's directory. Excluding it, rather than a file, also covers journals and a recreated database.
 const SWIFT_SOURCE = `    do {
@@ -12,16 +13,6 @@ const SWIFT_SOURCE = `    do {
     }`;
 
 module.exports = function withIosBackupExclusion(config) {
-  return withAppDelegate(config, (modConfig) => {
-    // mergeContents throws when no line matches anchor.
-    modConfig.modResults.contents = CodeGenerator.mergeContents({
-      src: modConfig.modResults.contents,
-      newSrc: SWIFT_SOURCE,
-      tag: "marea-backup-exclusion",
-      anchor: /let delegate = ReactNativeDelegate\(\)/,
-      offset: 0,
-      comment: "    //",
-    }).contents;
-    return modConfig;
-  });
+  const insertion = { source: SWIFT_SOURCE, tag: "marea-backup-exclusion", anchor: /let delegate = ReactNativeDelegate\(\)/, offset: 0 };
+  return withAppDelegate(config, (modConfig) => insertSource(modConfig, insertion));
 };

@@ -9,6 +9,7 @@ import { getMoodLevel } from "@/entities/MoodLevel";
 import { getWeekStartsOn } from "@/entities/Settings";
 import { DAYS_PER_WEEK, listMonthWeeks } from "@/utils/dates";
 import { formatDateTitle } from "@/utils/formats";
+import { mergePathsByColor } from "@/utils/svgPaths";
 import { COLORS } from "@/utils/tokens";
 
 const MAX_WEEK_COUNT = 6;
@@ -18,17 +19,10 @@ const SQUARE_SIZE = 6;
 const STROKE_WIDTH = 4;
 const SQUARE_OFFSET = (CELL_SIZE - SQUARE_SIZE) / 2;
 
-// Returns { [color]: path data }. One path per colour keeps a year to about 80 native views instead of 365.
-function createPathsByColor(cells, getColor) {
-  const pathsByColor = {};
-  cells.forEach((date, cellIndex) => {
-    if (date === null) return;
-    const x = (cellIndex % DAYS_PER_WEEK) * CELL_SIZE + SQUARE_OFFSET;
-    const y = Math.floor(cellIndex / DAYS_PER_WEEK) * CELL_SIZE + SQUARE_OFFSET;
-    const color = getColor(date);
-    pathsByColor[color] = `${pathsByColor[color] ?? ""}M${x} ${y}h${SQUARE_SIZE}v${SQUARE_SIZE}h-${SQUARE_SIZE}z`;
-  });
-  return pathsByColor;
+function createSquarePath(cellIndex) {
+  const x = (cellIndex % DAYS_PER_WEEK) * CELL_SIZE + SQUARE_OFFSET;
+  const y = Math.floor(cellIndex / DAYS_PER_WEEK) * CELL_SIZE + SQUARE_OFFSET;
+  return `M${x} ${y}h${SQUARE_SIZE}v${SQUARE_SIZE}h-${SQUARE_SIZE}z`;
 }
 
 export default function MonthPixels({ monthStart, moodByDate, onSelect }) {
@@ -44,6 +38,7 @@ export default function MonthPixels({ monthStart, moodByDate, onSelect }) {
     return date > today ? COLORS.raised : COLORS.line;
   }
 
+  const squares = cells.flatMap((date, cellIndex) => (date ? [{ color: getColor(date), pathData: createSquarePath(cellIndex) }] : []));
   return (
     <Touchable
       label={t("calendar.monthSummary", { month: formatDateTitle(monthStart, "shortMonthAndYear", i18n.language), count: loggedDayCount })}
@@ -56,7 +51,7 @@ export default function MonthPixels({ monthStart, moodByDate, onSelect }) {
       </AppText>
       <View style={{ aspectRatio: DAYS_PER_WEEK / MAX_WEEK_COUNT }}>
         <Svg width="100%" height="100%" viewBox={`0 0 ${DAYS_PER_WEEK * CELL_SIZE} ${MAX_WEEK_COUNT * CELL_SIZE}`}>
-          {Object.entries(createPathsByColor(cells, getColor)).map(([color, pathData]) => (
+          {Object.entries(mergePathsByColor(squares)).map(([color, pathData]) => (
             <Path key={color} d={pathData} fill={color} stroke={color} strokeWidth={STROKE_WIDTH} strokeLinejoin="round" />
           ))}
         </Svg>

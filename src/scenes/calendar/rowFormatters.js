@@ -6,6 +6,7 @@ import { getMoodLevel } from "@/entities/MoodLevel";
 import { getAnxietyChange } from "@/entities/RescueSession";
 import { getLocalDate } from "@/utils/dates";
 import { formatSignedInteger, formatTime } from "@/utils/formats";
+import { formatSessionProgress } from "@/utils/sessionProgress";
 import { createExcerpt, isBlank, joinDetails } from "@/utils/text";
 
 function formatCheckInRow(checkIn, t, language) {
@@ -40,11 +41,7 @@ function formatRescueSessionRow(session, t, language) {
       t(`exercises.${session.kind}`),
       anxietyChange !== null && t("calendar.anxiety", { value: formatSignedInteger(anxietyChange) }),
     ]),
-    subtitle: joinDetails([
-      formatTime(session.startedAt, language),
-      session.cycles > 0 && t("common.cycles", { count: session.cycles }),
-      !session.completed && t("common.endedEarly"),
-    ]),
+    subtitle: joinDetails([formatTime(session.startedAt, language), formatSessionProgress(session, t)]),
   };
 }
 

@@ -8,6 +8,7 @@ import ListPage from "@/components/ListPage";
 import SectionHeading from "@/components/SectionHeading";
 import Spinner from "@/components/Spinner";
 import TitleBanner from "@/components/TitleBanner";
+import { createEmptySource } from "@/hooks/useEditorSource";
 import { useFormatRecordDate } from "@/hooks/useFormatRecordDate";
 import GratitudeFields from "./GratitudeFields";
 import GratitudeRow from "./GratitudeRow";
@@ -18,7 +19,7 @@ export default function NewGratitudePage({ entryId, pastEntries, hasSavedEntry, 
   const { records, loadNextPage } = pastEntries;
   const { t } = useTranslation();
   const formatRecordDate = useFormatRecordDate();
-  const editor = useGratitudeEditor({ repositoryName: "gratitudeEntries", id: entryId, record: null, draft: null }, onClose);
+  const editor = useGratitudeEditor(createEmptySource("gratitudeEntries", entryId), onClose);
   const showsSavedState = hasSavedEntry && !editor.form.formState.isDirty;
 
   return (

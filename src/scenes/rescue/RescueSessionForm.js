@@ -13,6 +13,7 @@ import { createRescueSession, rescueSessionSchema } from "@/entities/RescueSessi
 import { useFormatRecordDate } from "@/hooks/useFormatRecordDate";
 import { useRecordEditor } from "@/hooks/useRecordEditor";
 import { formatTime } from "@/utils/formats";
+import { formatSessionProgress } from "@/utils/sessionProgress";
 import { joinDetails } from "@/utils/text";
 import AnxietyPicker from "./AnxietyPicker";
 
@@ -31,10 +32,7 @@ export default function RescueSessionForm({ source }) {
       footer={<ActionButton label={t("common.save")} onPress={editor.saveRecord} />}
     >
       <EditorStatus editor={editor} />
-      <Notice
-        icon={EXERCISE_ICONS[kind]}
-        title={joinDetails([t(`exercises.${kind}`), cycles > 0 && t("common.cycles", { count: cycles }), !completed && t("common.endedEarly")])}
-      />
+      <Notice icon={EXERCISE_ICONS[kind]} title={joinDetails([t(`exercises.${kind}`), formatSessionProgress({ cycles, completed }, t)])} />
       {ANXIETY_FIELD_NAMES.map((name) => (
         <Controller
           key={name}

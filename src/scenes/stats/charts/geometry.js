@@ -1,5 +1,6 @@
 import { line } from "d3-shape";
 import { listIntegers } from "@/utils/numbers";
+import { mergePathsByColor } from "@/utils/svgPaths";
 
 // Charts are drawn in a fixed viewBox that scales with the panel, so they render without being measured.
 export const PLOT_WIDTH = 300;
@@ -52,16 +53,14 @@ export function createLinePath(series, valueTicks) {
   return generateLine(series);
 }
 
-// Returns { [color]: path data }: one native view per colour instead of one per dot.
+// Returns { [color]: path data }.
 export function createDotPaths(series, valueTicks, getColor) {
   const halfCircle = `a${DOT_RADIUS},${DOT_RADIUS} 0 1 0`;
-  const pathsByColor = {};
-  for (const index of listDefinedIndexes(series)) {
-    const color = getColor(series[index]);
+  const dots = listDefinedIndexes(series).map((index) => {
     const start = `M${getPointX(index, series.length) - DOT_RADIUS},${getValueY(series[index], valueTicks)}`;
-    pathsByColor[color] = `${pathsByColor[color] ?? ""}${start}${halfCircle} ${2 * DOT_RADIUS},0${halfCircle} ${-2 * DOT_RADIUS},0`;
-  }
-  return pathsByColor;
+    return { color: getColor(series[index]), pathData: `${start}${halfCircle} ${2 * DOT_RADIUS},0${halfCircle} ${-2 * DOT_RADIUS},0` };
+  });
+  return mergePathsByColor(dots);
 }
 
 // segments has one [bottomValue, topValue] pair per point. An empty segment is not drawn.
