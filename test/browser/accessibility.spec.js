@@ -31,6 +31,14 @@ for (const [tourName, visitScreens] of Object.entries(DIARY_TOURS)) {
   });
 }
 
+test("the failure screen passes the accessibility audits", async ({ app, database, page }) => {
+  await app.launchLockedDiary();
+  await database.runSql("DELETE FROM credentials");
+  await page.reload();
+  await expect(app.getByRole("button", "Erase all data")).toBeVisible();
+  await createAuditedTour(app, ALL_AUDITS).visitScreen("Corrupt database");
+});
+
 test("no screen overflows at 320 x 568 in French with text at 200%", async ({ app, page }) => {
   test.slow();
   const tour = createAuditedTour(app, [listOverflowingElements], "fr");
